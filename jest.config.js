@@ -1,0 +1,53 @@
+const ES_MODULE_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@shopify',
+  'd3-',
+  'internmap',
+  'quickselect',
+  'uuid',
+  'i18n-js',
+  'make-plural',
+  'react-error-boundary',
+];
+
+const transformIgnorePatterns = [
+  `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
+  '/node_modules/react-native-reanimated/plugin/',
+  '/node_modules/@react-native/babel-preset/',
+];
+
+/** Renders the app under a platform's preset. Matches `*.test.tsx` and `*.<platform>.test.tsx` only. */
+function createPlatformProject(platform, otherPlatform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx'],
+    testPathIgnorePatterns: ['/node_modules/', `\\.${otherPlatform}\\.test\\.tsx$`],
+    testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns,
+    setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/react-native-skia/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.tsx'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['**/*.test.ts'],
+      transform: { '\\.(ts|tsx|js|mjs)$': 'babel-jest' },
+      transformIgnorePatterns,
+    },
+    createPlatformProject('ios', 'android'),
+    createPlatformProject('android', 'ios'),
+  ],
+};
