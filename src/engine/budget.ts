@@ -1,0 +1,55 @@
+import { getMonthIndex, MONTHS_PER_YEAR } from './calendar';
+import { calculateMonthlyRate, calculateRepaymentSchedule } from './repayment';
+import { createSeries } from './series';
+import type { LumpSumTarget, ScenarioInputs } from './types';
+
+/** The monthly series that every strategy shares. Index 0 is unused and holds 0. */
+export type Budget = {
+  monthCount: number;
+  monthlyLoanRate: number[];
+  /** After the term, the last repayment stays in the budget. */
+  scheduledRepayment: number[];
+  surplus: number[];
+  lumpSums: Record<LumpSumTarget, number[]>;
+  moneyIn: number[];
+};
+
+export function createBudget(inputs: ScenarioInputs): Budget {
+  const { startYearMonth, horizonYears, loan, cashFlow } = inputs;
+  const monthCount = horizonYears * MONTHS_PER_YEAR;
+
+  const monthlyLoanRate = createSeries(monthCount);
+  const scheduledRepayment = createSeries(monthCount);
+  const schedule = calculateRepaymentSchedule(loan, startYearMonth);
+  const firstMonths = schedule.map((entry) => getMonthIndex(startYearMonth, entry.effectiveYearMonth));
+  schedule.forEach(({ annualRatePct, monthlyRepayment }, entryIndex) => {
+    const firstMonth = firstMonths[entryIndex];
+    const nextEntryMonth = firstMonths[entryIndex + 1] ?? monthCount + 1;
+    monthlyLoanRate.fill(calculateMonthlyRate(annualRatePct, loan.compounding), firstMonth, nextEntryMonth);
+    scheduledRepayment.fill(monthlyRepayment, firstMonth, nextEntryMonth);
+  });
+
+  const surplus = createSeries(monthCount);
+  for (let yearIndex = 0; yearIndex < horizonYears; yearIndex++) {
+    const firstMonth = yearIndex * MONTHS_PER_YEAR + 1;
+    const amount = cashFlow.monthlySurplus * (1 + cashFlow.surplusGrowthPct / 100) ** yearIndex;
+    surplus.fill(amount, firstMonth, firstMonth + MONTHS_PER_YEAR);
+  }
+
+  const moneyIn = surplus.map((amount, month) => amount + scheduledRepayment[month]);
+  const lumpSums = {
+    debt: createSeries(monthCount),
+    invest: createSeries(monthCount),
+    offset: createSeries(monthCount),
+    strategy: createSeries(monthCount),
+  };
+  for (const { date, amount, target } of inputs.lumpSums) {
+    const month = getMonthIndex(startYearMonth, date);
+    if (month >= 1 && month <= monthCount) {
+      lumpSums[target][month] += amount;
+      moneyIn[month] += amount;
+    }
+  }
+
+  return { monthCount, monthlyLoanRate, scheduledRepayment, surplus, lumpSums, moneyIn };
+}
