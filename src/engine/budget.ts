@@ -1,4 +1,4 @@
-import { getMonthIndex, MONTHS_PER_YEAR } from './calendar';
+import { getAbsoluteMonth, getMonthIndex, MONTHS_PER_YEAR } from './calendar';
 import { calculateMonthlyRate, calculateRepaymentSchedule } from './repayment';
 import { createSeries } from './series';
 import type { LumpSumTarget, ScenarioInputs } from './types';
@@ -43,8 +43,9 @@ export function createBudget(inputs: ScenarioInputs): Budget {
     offset: createSeries(monthCount),
     strategy: createSeries(monthCount),
   };
+  const monthBeforeStart = getAbsoluteMonth(startYearMonth) - 1;
   for (const { date, amount, target } of inputs.lumpSums) {
-    const month = getMonthIndex(startYearMonth, date);
+    const month = getAbsoluteMonth(date) - monthBeforeStart;
     if (month >= 1 && month <= monthCount) {
       lumpSums[target][month] += amount;
       moneyIn[month] += amount;

@@ -1,7 +1,7 @@
 export const MONTHS_PER_YEAR = 12;
 
 /** Months since January of year 0. Accepts 'YYYY-MM' and 'YYYY-MM-DD'. */
-function getAbsoluteMonth(calendarString: string): number {
+export function getAbsoluteMonth(calendarString: string): number {
   return Number(calendarString.slice(0, 4)) * MONTHS_PER_YEAR + Number(calendarString.slice(5, 7)) - 1;
 }
 

@@ -4,33 +4,30 @@ export const INVEST_FIRST_SPLIT_PCT = 0;
 /** Half a cent. A smaller difference is a tie, and a smaller debt is 0. */
 export const TIE_TOLERANCE = 0.005;
 
-/** Shares of the outcomes, each from 0 to 1. They sum to 1. */
-type OutcomeFractions = { investFirstHigher: number; debtFirstHigher: number; tie: number };
+type NetWorthComparison = {
+  /** Invest first minus debt first, for each path. */
+  differences: Float64Array;
+  /** Shares of the paths. They sum to 1. */
+  investFirstHigherFraction: number;
+  debtFirstHigherFraction: number;
+  tieFraction: number;
+};
 
-/** Classifies `differences`, each an invest-first net worth minus the debt-first one. */
-export function calculateOutcomeFractions(differences: readonly number[]): OutcomeFractions {
-  const outcomeCount = differences.length;
+/** Pairs the net worths of invest first and debt first, which are both indexed by path. */
+export function compareNetWorths(investFirst: Float64Array, debtFirst: Float64Array): NetWorthComparison {
+  const differences = investFirst.map((netWorth, pathIndex) => netWorth - debtFirst[pathIndex]);
+  const pathCount = differences.length;
   const investFirstCount = differences.filter((difference) => difference > TIE_TOLERANCE).length;
   const debtFirstCount = differences.filter((difference) => difference < -TIE_TOLERANCE).length;
   return {
-    investFirstHigher: investFirstCount / outcomeCount,
-    debtFirstHigher: debtFirstCount / outcomeCount,
-    tie: (outcomeCount - investFirstCount - debtFirstCount) / outcomeCount,
+    differences,
+    investFirstHigherFraction: investFirstCount / pathCount,
+    debtFirstHigherFraction: debtFirstCount / pathCount,
+    tieFraction: (pathCount - investFirstCount - debtFirstCount) / pathCount,
   };
 }
 
-/**
- * Calls `createRun` once for each distinct split among `debtSplitsPct`, invest first and debt first.
- * The last two are always needed for the paired difference, whichever splits the caller displays.
- */
-export function createComparedRuns<Run>(
-  debtSplitsPct: readonly number[],
-  createRun: (debtSplitPct: number) => Run,
-): { all: Run[]; requested: Run[]; investFirst: Run; debtFirst: Run } {
-  const distinctSplitsPct = Array.from(
-    new Set([INVEST_FIRST_SPLIT_PCT, DEBT_FIRST_SPLIT_PCT, ...debtSplitsPct]),
-  );
-  const all = distinctSplitsPct.map((debtSplitPct) => createRun(debtSplitPct));
-  const requested = debtSplitsPct.map((debtSplitPct) => all[distinctSplitsPct.indexOf(debtSplitPct)]);
-  return { all, requested, investFirst: all[0], debtFirst: all[1] };
+/** The distinct splits to simulate: the comparison needs these two whichever splits the caller displays. */
+export function listSimulatedSplits(debtSplitsPct: readonly number[]): number[] {
+  return Array.from(new Set([INVEST_FIRST_SPLIT_PCT, DEBT_FIRST_SPLIT_PCT, ...debtSplitsPct]));
 }

@@ -1,11 +1,16 @@
 import { createBudget } from './budget';
 import { MONTHS_PER_YEAR } from './calendar';
 import { type ChunkedTask, runInChunks, type RunOptions } from './chunkedRunner';
-import { calculateOutcomeFractions, createComparedRuns } from './comparison';
+import {
+  compareNetWorths,
+  DEBT_FIRST_SPLIT_PCT,
+  INVEST_FIRST_SPLIT_PCT,
+  listSimulatedSplits,
+} from './comparison';
 import { calculateInflationFactor } from './inflation';
-import { simulateEndNetWorth } from './portfolio';
+import { findMedianIndex } from './percentiles';
+import { simulateEndNetWorths } from './portfolio';
 import { simulateProjection } from './projection';
-import { findMedianIndex } from './statistics';
 import { calculatePortfolioRates, createStrategyPlan } from './strategyPlan';
 import type { Projection, ScenarioInputs } from './types';
 
@@ -30,6 +35,8 @@ export type HistoryReplayResult = {
   highestWindowIndex: number;
 };
 
+const WINDOWS_PER_STEP = 25;
+
 function countWindows(inputs: ScenarioInputs, realGrossReturns: readonly number[]): number {
   const monthCount = inputs.horizonYears * MONTHS_PER_YEAR;
   if (realGrossReturns.length < monthCount) {
@@ -41,10 +48,10 @@ function countWindows(inputs: ScenarioInputs, realGrossReturns: readonly number[
 }
 
 /** Applies the scenario's own inflation, so that past returns meet its nominal loan rate. */
-function convertToGrowthFactors(inputs: ScenarioInputs, realGrossReturns: readonly number[]): number[] {
+function convertToGrowthFactors(inputs: ScenarioInputs, realGrossReturns: readonly number[]): Float64Array {
   const monthlyInflationFactor = calculateInflationFactor(inputs.inflationPct, 1);
   const { growthAdjustment } = calculatePortfolioRates(inputs);
-  return realGrossReturns.map(
+  return new Float64Array(realGrossReturns).map(
     (realGrossReturn) => realGrossReturn * monthlyInflationFactor + growthAdjustment,
   );
 }
@@ -56,30 +63,35 @@ function* generateHistoryReplay(
   const windowCount = countWindows(inputs, realGrossReturns);
   const growthFactors = convertToGrowthFactors(inputs, realGrossReturns);
   const budget = createBudget(inputs);
-  const runs = createComparedRuns(debtSplitsPct, (debtSplitPct) => ({
-    debtSplitPct,
-    endNetWorths: [] as number[],
-  }));
+  const simulatedSplitsPct = listSimulatedSplits(debtSplitsPct);
+  const endNetWorthsBySplit: Record<number, Float64Array> = {};
 
-  for (let runIndex = 0; runIndex < runs.all.length; runIndex++) {
-    const { debtSplitPct, endNetWorths } = runs.all[runIndex];
+  for (const [splitIndex, debtSplitPct] of simulatedSplitsPct.entries()) {
     const plan = createStrategyPlan(inputs, debtSplitPct, budget);
-    for (let windowIndex = 0; windowIndex < windowCount; windowIndex++) {
-      endNetWorths.push(simulateEndNetWorth(plan, growthFactors, windowIndex - 1));
-      yield (runIndex + (windowIndex + 1) / windowCount) / runs.all.length;
+    const endNetWorths = new Float64Array(windowCount);
+    for (let firstIndex = 0; firstIndex < windowCount; firstIndex += WINDOWS_PER_STEP) {
+      yield (splitIndex + firstIndex / windowCount) / simulatedSplitsPct.length;
+      const pathCount = Math.min(WINDOWS_PER_STEP, windowCount - firstIndex);
+      const paths = { growthFactors, firstIndex, stride: 1 };
+      endNetWorths.set(simulateEndNetWorths(plan, paths, pathCount), firstIndex);
     }
+    endNetWorthsBySplit[debtSplitPct] = endNetWorths;
   }
 
-  const differences = runs.investFirst.endNetWorths.map(
-    (netWorth, windowIndex) => netWorth - runs.debtFirst.endNetWorths[windowIndex],
+  yield 1;
+  const { differences, investFirstHigherFraction, debtFirstHigherFraction } = compareNetWorths(
+    endNetWorthsBySplit[INVEST_FIRST_SPLIT_PCT],
+    endNetWorthsBySplit[DEBT_FIRST_SPLIT_PCT],
   );
-  const outcomes = calculateOutcomeFractions(differences);
   return {
     windowCount,
-    investFirstHigherFraction: outcomes.investFirstHigher,
-    debtFirstHigherFraction: outcomes.debtFirstHigher,
-    differences,
-    strategies: runs.requested,
+    investFirstHigherFraction,
+    debtFirstHigherFraction,
+    differences: Array.from(differences),
+    strategies: debtSplitsPct.map((debtSplitPct) => ({
+      debtSplitPct,
+      endNetWorths: Array.from(endNetWorthsBySplit[debtSplitPct]),
+    })),
     lowestWindowIndex: differences.indexOf(Math.min(...differences)),
     medianWindowIndex: findMedianIndex(differences),
     highestWindowIndex: differences.indexOf(Math.max(...differences)),
@@ -106,5 +118,7 @@ export function calculateHistoryPath(
     throw new RangeError(`windowIndex must be an integer from 0 to ${windowCount - 1}, got ${windowIndex}.`);
   }
   const plan = createStrategyPlan(inputs, debtSplitPct);
-  return simulateProjection(plan, convertToGrowthFactors(inputs, realGrossReturns), windowIndex - 1);
+  const windowReturns = realGrossReturns.slice(windowIndex, windowIndex + plan.monthCount);
+  const growthFactors = convertToGrowthFactors(inputs, windowReturns);
+  return simulateProjection(plan, { growthFactors, firstIndex: 0, stride: 0 });
 }

@@ -1,4 +1,4 @@
-export * from './calendar';
+export { getMonthIndex, getYearMonth, MONTHS_PER_YEAR } from './calendar';
 export type * from './types';
 export {
   analyzeBreakEven,

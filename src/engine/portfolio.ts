@@ -1,73 +1,90 @@
 import { MONTHS_PER_YEAR } from './calendar';
-import { createSeries } from './series';
 import type { StrategyPlan } from './strategyPlan';
 
-/** The part of a strategy that depends on the path of returns. */
-export type PortfolioState = {
+/** One strategy on one path of returns, at the end of a month. */
+type Portfolio = {
   /** Market value, before gains tax. */
   investments: number;
   /** The sum of every month's opening investments. Times the after-tax yield, it is the income so far. */
   incomeBase: number;
+  /** The tax due if the investments were sold now. */
+  gainsTax: number;
+  /** Investments after gains tax, plus the offset and all cash. */
+  value: number;
 };
 
-export function createPortfolioState(): PortfolioState {
-  return { investments: 0, incomeBase: 0 };
+/** One strategy on several paths. Both arrays are indexed by path. */
+export type PortfolioBatch = { plan: StrategyPlan; portfolios: Portfolio[]; netWorths: Float64Array };
+
+/**
+ * Monthly growth factors, each a gross return plus the plan's `growthAdjustment`. Path `p` reads consecutive
+ * months from `growthFactors[firstIndex + p * stride]` onward.
+ */
+export type ReturnPaths = { growthFactors: Float64Array; firstIndex: number; stride: number };
+
+/** A batch in the opening state, with one path for each element of `netWorths`, which it keeps up to date. */
+export function createPortfolioBatch(
+  plan: StrategyPlan,
+  netWorths: Float64Array = new Float64Array(1),
+): PortfolioBatch {
+  const { debt, offset, cash } = plan.balances;
+  const value = offset[0] + cash[0];
+  const createPortfolio = () => ({ investments: 0, incomeBase: 0, gainsTax: 0, value });
+  const portfolios = Array.from({ length: netWorths.length }, createPortfolio);
+  return { plan, portfolios, netWorths: netWorths.fill(value - debt[0]) };
 }
 
 /**
- * The portfolio recurrence of every kind of run. Moves `state` from the end of `fromMonth` to the end of
- * `toMonth`. Month `m` grows by `growthFactors[factorOffset + m]`, a gross return plus `growthAdjustment`.
+ * The portfolio recurrence of every kind of run. Moves each portfolio along its own path, from the end of
+ * `fromMonth` to the end of `toMonth`, and values it as if sold then.
+ *
+ * It takes a batch, and reads every constant before the loops, because Hermes inlines and hoists nothing.
  */
-export function advancePortfolio(
-  state: PortfolioState,
-  plan: StrategyPlan,
-  growthFactors: readonly number[],
-  factorOffset: number,
+export function advancePortfolios(
+  { plan, portfolios, netWorths }: PortfolioBatch,
+  { growthFactors, firstIndex, stride }: ReturnPaths,
   fromMonth: number,
   toMonth: number,
 ): void {
-  const { invested } = plan.flows;
-  const { incomeIndexation } = plan.rates;
-  let { investments, incomeBase } = state;
-  for (let month = fromMonth + 1; month <= toMonth; month++) {
-    incomeBase = incomeBase * incomeIndexation + investments;
-    investments = investments * growthFactors[factorOffset + month] + invested[month];
+  const { contributions, balances, firstContributionMonth } = plan;
+  const { incomeIndexation, reinvestedYield, paidOutYield, gainsTaxRate } = plan.rates;
+  const contributionBasis = plan.contributionBasis[toMonth];
+  const offsetAndCash = balances.offset[toMonth] + balances.cash[toMonth];
+  const debt = balances.debt[toMonth];
+  // There is nothing to grow before the first contribution.
+  const firstMonth = fromMonth < firstContributionMonth ? firstContributionMonth : fromMonth + 1;
+  let monthOffset = firstIndex - (fromMonth + 1);
+
+  for (let pathIndex = 0, pathCount = portfolios.length; pathIndex < pathCount; pathIndex++) {
+    const portfolio = portfolios[pathIndex];
+    let { investments, incomeBase } = portfolio;
+
+    for (let month = firstMonth; month <= toMonth; month++) {
+      incomeBase = incomeBase * incomeIndexation + investments;
+      investments = investments * growthFactors[monthOffset + month] + contributions[month];
+    }
+
+    const gain = investments - contributionBasis - incomeBase * reinvestedYield;
+    const gainsTax = gain > 0 ? gain * gainsTaxRate : 0;
+    const value = investments - gainsTax + incomeBase * paidOutYield + offsetAndCash;
+    portfolio.investments = investments;
+    portfolio.incomeBase = incomeBase;
+    portfolio.gainsTax = gainsTax;
+    portfolio.value = value;
+    netWorths[pathIndex] = value - debt;
+    monthOffset += stride;
   }
-  state.investments = investments;
-  state.incomeBase = incomeBase;
 }
 
-/** The tax due if the investments were sold at the end of `month`. */
-export function calculateGainsTax(state: PortfolioState, plan: StrategyPlan, month: number): number {
-  const { rates } = plan;
-  const gain = state.investments - plan.contributionBasis[month] - state.incomeBase * rates.reinvestedYield;
-  return gain > 0 ? gain * rates.gainsTaxRate : 0;
-}
-
-export function calculatePaidOutIncome(state: PortfolioState, plan: StrategyPlan): number {
-  return state.incomeBase * plan.rates.paidOutYield;
-}
-
-/** Investments after gains tax, plus the offset and cash. */
-export function calculatePortfolioValue(state: PortfolioState, plan: StrategyPlan, month: number): number {
-  const { offset, cash } = plan.balances;
-  const investmentsAfterTax = state.investments - calculateGainsTax(state, plan, month);
-  return investmentsAfterTax + calculatePaidOutIncome(state, plan) + offset[month] + cash[month];
-}
-
-export function calculateNetWorth(state: PortfolioState, plan: StrategyPlan, month: number): number {
-  return calculatePortfolioValue(state, plan, month) - plan.balances.debt[month];
-}
-
-/** The net worth at the horizon along one path, without the monthly series. */
-export function simulateEndNetWorth(
+/** The net worth at the horizon on each of `pathCount` paths, without the monthly series. */
+export function simulateEndNetWorths(
   plan: StrategyPlan,
-  growthFactors: readonly number[],
-  factorOffset = 0,
-): number {
-  const state = createPortfolioState();
-  advancePortfolio(state, plan, growthFactors, factorOffset, 0, plan.monthCount);
-  return calculateNetWorth(state, plan, plan.monthCount);
+  paths: ReturnPaths,
+  pathCount: number,
+): Float64Array {
+  const batch = createPortfolioBatch(plan, new Float64Array(pathCount));
+  advancePortfolios(batch, paths, 0, plan.monthCount);
+  return batch.netWorths;
 }
 
 /** `1 + return / 12`: the monthly gross return of a steady run, and the mean of the random draws. */
@@ -75,8 +92,8 @@ export function calculateMeanGrossReturn(expectedReturnPct: number): number {
   return 1 + expectedReturnPct / 100 / MONTHS_PER_YEAR;
 }
 
-/** Growth factors for the same return in every month, indexed by month. */
-export function createSteadyGrowthFactors(plan: StrategyPlan, expectedReturnPct: number): number[] {
+/** One path with the same return in every month. */
+export function createSteadyPath(plan: StrategyPlan, expectedReturnPct: number): ReturnPaths {
   const growthFactor = calculateMeanGrossReturn(expectedReturnPct) + plan.rates.growthAdjustment;
-  return createSeries(plan.monthCount, growthFactor);
+  return { growthFactors: new Float64Array(plan.monthCount).fill(growthFactor), firstIndex: 0, stride: 0 };
 }

@@ -15,26 +15,28 @@ function hashString(text: string): number {
   return hash;
 }
 
+/** Overwrites `samples`, which has an even length, with the next draws. */
+export type TableSampler = (samples: Float64Array) => void;
+
 /**
- * Returns a function that overwrites `samples` (of even length) with the next uniform draws from `table`
- * (of length `SAMPLE_TABLE_SIZE`). The sequence depends only on `seed`, not on how calls divide it.
+ * Draws uniformly from `table`, of length `SAMPLE_TABLE_SIZE`. The sequence depends only on `seed`, not on
+ * how calls divide it.
  *
  * The generator is Chris Doty-Humphrey's sfc32, and each 32-bit output gives two indices. It is written
  * inline on local variables because Hermes has no JIT: a call per draw costs more than the draw.
  */
-export function createTableSampler(table: readonly number[], seed: string): (samples: number[]) => void {
+export function createTableSampler(table: Float64Array, seed: string): TableSampler {
   let state = { a: hashString(`a${seed}`), b: hashString(`b${seed}`), c: hashString(`c${seed}`), counter: 1 };
 
-  function fillSamples(samples: number[]): void {
+  function drawSamples(samples: Float64Array): void {
     const values = table;
     const highIndexShift = 32 - INDEX_BIT_COUNT;
     const lowIndexMask = SAMPLE_TABLE_SIZE - 1;
     let { a, b, c, counter } = state;
     for (let index = 0, count = samples.length; index < count; index += 2) {
-      const output = (a + b + counter) | 0;
-      counter++;
+      const output = (a + b + counter++) | 0;
       a = b ^ (b >>> 9);
-      b = (c + (c << 3)) | 0;
+      b = (c * 9) | 0;
       c = (((c << 21) | (c >>> 11)) + output) | 0;
       samples[index] = values[output >>> highIndexShift];
       samples[index + 1] = values[output & lowIndexMask];
@@ -42,6 +44,6 @@ export function createTableSampler(table: readonly number[], seed: string): (sam
     state = { a, b, c, counter };
   }
 
-  fillSamples(new Array<number>(WARM_UP_SAMPLE_COUNT));
-  return fillSamples;
+  drawSamples(new Float64Array(WARM_UP_SAMPLE_COUNT));
+  return drawSamples;
 }

@@ -3,7 +3,7 @@ export function createSeries(monthCount: number, value = 0): number[] {
   return new Array<number>(monthCount + 1).fill(value);
 }
 
-export function calculateSum(values: readonly number[]): number {
+export function calculateSum(values: ArrayLike<number>): number {
   let sum = 0;
   for (let index = 0, count = values.length; index < count; index++) sum += values[index];
   return sum;
