@@ -59,7 +59,13 @@ module.exports = defineConfig([
   { ignores: ['android', 'ios', 'dist', '**/.expo', 'benchmarks/build', 'test-results'] },
   expoConfig,
   { rules: { eqeqeq: 'error', 'import/no-named-as-default-member': 'off' } },
-  { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }],
+    },
+  },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   {
     files: ['src/**', 'index.ts'],
@@ -70,7 +76,10 @@ module.exports = defineConfig([
       'no-restricted-properties': ['error', ...HERMES_MISSING_PROPERTIES],
       'no-restricted-syntax': [
         'error',
-        { selector: "Literal[value='web']", message: 'src/ is written for phones. Browser code lives in dev/.' },
+        {
+          selector: "Literal[value='web']",
+          message: 'src/ is written for phones. Browser code lives in dev/.',
+        },
       ],
     },
   },
