@@ -1,0 +1,139 @@
+import { v4 as createUuid } from 'uuid';
+
+import { MODEL_VERSION } from '../engine';
+import type {
+  DeterministicRun,
+  RunSource,
+  RunSummary,
+  ScenarioContent,
+  SimulationRun,
+} from '../scenario/types';
+import type { SqlConnection, SqlValue } from '../services/sqlite';
+import { insertRows, parseOrNull } from './rows';
+import { storedSimulationSchema, storedStrategyResultSchema } from './storedResultShapes';
+import { storedContentSchema, storedInputsSchema } from './storedShapes';
+
+type RunKind = 'deterministic' | 'montecarlo';
+type RunRow = { runAt: string; inputsHash: string; summary: string; content: string; inputs: string };
+type ResultRow = Record<string, SqlValue> & { otherTotals: string; series: string };
+type RunWrite = { kind: RunKind; source: RunSource; summary: object; resultRows: object[] };
+
+/** Keeps only the latest run of each kind: deleting the old run cascades to its results. */
+async function replaceRun(connection: SqlConnection, scenarioId: string, write: RunWrite): Promise<void> {
+  const { kind, summary } = write;
+  const { runAt, inputsHash, content, inputs } = write.source;
+  await connection.runAsync('DELETE FROM run WHERE scenarioId = ? AND kind = ?', [scenarioId, kind]);
+  await insertRows(connection, 'run', [
+    {
+      scenarioId,
+      kind,
+      runAt,
+      inputsHash,
+      modelVersion: MODEL_VERSION,
+      isStale: false,
+      summary,
+      content,
+      inputs,
+    },
+  ]);
+  // One statement per split, so that serialising the series never fills a frame.
+  for (const row of write.resultRows) {
+    await insertRows(connection, 'runResult', [{ id: createUuid(), scenarioId, kind, ...row }]);
+  }
+}
+
+export function replaceDeterministicRun(
+  connection: SqlConnection,
+  scenarioId: string,
+  run: DeterministicRun,
+  summary: RunSummary,
+): Promise<void> {
+  const resultRows = run.strategies.map((result) => {
+    const { debtSplitPct, debtFreeMonth, totalInterest, endPortfolio, endNetWorth, series, ...otherTotals } =
+      result;
+    return { debtSplitPct, debtFreeMonth, totalInterest, endPortfolio, endNetWorth, otherTotals, series };
+  });
+  return replaceRun(connection, scenarioId, { kind: 'deterministic', source: run, summary, resultRows });
+}
+
+export function replaceSimulationRun(connection: SqlConnection, scenarioId: string, run: SimulationRun) {
+  const { strategies, ...summary } = run.result;
+  const resultRows = strategies.map(({ debtSplitPct, meanEndNetWorth, p10, p50, p90 }) => ({
+    debtSplitPct,
+    sims: summary.simulationCount,
+    endNetWorth: meanEndNetWorth,
+    p10: p10.at(-1),
+    p50: p50.at(-1),
+    p90: p90.at(-1),
+    series: { p10, p50, p90 },
+  }));
+  return replaceRun(connection, scenarioId, { kind: 'montecarlo', source: run, summary, resultRows });
+}
+
+/** Marks each run stale or current. A current run adopts `content`, whose currency may have changed. */
+export async function updateRunStaleness(
+  connection: SqlConnection,
+  scenarioId: string,
+  inputsHash: string,
+  content: ScenarioContent,
+): Promise<void> {
+  await connection.runAsync(
+    `UPDATE run SET isStale = (inputsHash <> ?), content = CASE WHEN inputsHash = ? THEN ? ELSE content END
+     WHERE scenarioId = ?`,
+    [inputsHash, inputsHash, JSON.stringify(content), scenarioId],
+  );
+}
+
+/** An unreadable run is returned as null: the scenario then shows as not run, and can be run again. */
+async function readRun<Run>(
+  connection: SqlConnection,
+  key: [scenarioId: string, kind: RunKind],
+  parseResults: (runRow: RunRow, resultRows: ResultRow[]) => Run,
+): Promise<(RunSource & Run) | null> {
+  const [runRow] = await connection.getAllAsync<RunRow>(
+    'SELECT * FROM run WHERE scenarioId = ? AND kind = ?',
+    key,
+  );
+  if (!runRow) return null;
+  const resultRows = await connection.getAllAsync<ResultRow>(
+    'SELECT * FROM runResult WHERE scenarioId = ? AND kind = ? ORDER BY debtSplitPct DESC',
+    key,
+  );
+  return parseOrNull(() => ({
+    runAt: runRow.runAt,
+    inputsHash: runRow.inputsHash,
+    content: storedContentSchema.parse(JSON.parse(runRow.content)),
+    inputs: storedInputsSchema.parse(JSON.parse(runRow.inputs)),
+    ...parseResults(runRow, resultRows),
+  }));
+}
+
+export function readDeterministicRun(
+  connection: SqlConnection,
+  scenarioId: string,
+): Promise<DeterministicRun | null> {
+  return readRun(connection, [scenarioId, 'deterministic'], (_, resultRows) => ({
+    strategies: storedStrategyResultSchema
+      .array()
+      .min(1)
+      .parse(
+        resultRows.map((row) => ({ ...row, ...JSON.parse(row.otherTotals), series: JSON.parse(row.series) })),
+      ),
+  }));
+}
+
+export function readSimulationRun(
+  connection: SqlConnection,
+  scenarioId: string,
+): Promise<SimulationRun | null> {
+  return readRun(connection, [scenarioId, 'montecarlo'], (runRow, resultRows) => ({
+    result: storedSimulationSchema.parse({
+      ...JSON.parse(runRow.summary),
+      strategies: resultRows.map((row) => ({
+        debtSplitPct: row.debtSplitPct,
+        meanEndNetWorth: row.endNetWorth,
+        ...JSON.parse(row.series),
+      })),
+    }),
+  }));
+}

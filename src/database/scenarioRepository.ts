@@ -1,0 +1,144 @@
+import { group } from 'd3-array';
+import { v4 as createUuid } from 'uuid';
+
+import { REGIONS } from '../config/regions';
+import { MODEL_VERSION } from '../engine';
+import type { Scenario, ScenarioSummary } from '../scenario/types';
+import type { SqlConnection, SqlValue } from '../services/sqlite';
+import { insertRows, parseOrNull } from './rows';
+import { storedSummarySchema } from './storedResultShapes';
+import { storedContentSchema } from './storedShapes';
+
+/** Each of these tables holds one row per scenario: the section of `ScenarioContent` that it maps to. */
+const SECTION_TABLES = [
+  ['loan', 'loan'],
+  ['cashFlow', 'cashFlow'],
+  ['investmentAssumption', 'investment'],
+  ['taxProfile', 'tax'],
+  ['strategyConfig', 'strategies'],
+] as const;
+
+function createScenarioRow({ id, createdAt, updatedAt, content }: Scenario) {
+  const { name, region, currency, startYearMonth, horizonYears, inflationPct } = content;
+  return { id, createdAt, updatedAt, name, region, currency, startYearMonth, horizonYears, inflationPct };
+}
+
+/** Rejects if an id exists, so it never overwrites a scenario. */
+export async function insertScenarios(connection: SqlConnection, scenarios: Scenario[]): Promise<void> {
+  await insertRows(connection, 'scenario', scenarios.map(createScenarioRow));
+  await insertSections(connection, scenarios);
+}
+
+async function insertSections(connection: SqlConnection, scenarios: Scenario[]): Promise<void> {
+  for (const [table, section] of SECTION_TABLES) {
+    const rows = scenarios.map(({ id, content }) => ({ scenarioId: id, ...content[section] }));
+    await insertRows(connection, table, rows);
+  }
+  const lumpSumRows = scenarios.flatMap(({ id, content }) =>
+    content.lumpSums.map((lumpSum, position) => ({ id: createUuid(), scenarioId: id, position, ...lumpSum })),
+  );
+  await insertRows(connection, 'lumpSum', lumpSumRows);
+}
+
+/** Replaces a scenario's content. Its runs stay. */
+export async function updateScenario(connection: SqlConnection, scenario: Scenario): Promise<void> {
+  const { id, ...row } = createScenarioRow(scenario);
+  const assignments = Object.keys(row).map((column) => `${column} = ?`);
+  await connection.runAsync(`UPDATE scenario SET ${assignments.join(', ')} WHERE id = ?`, [
+    ...Object.values(row),
+    id,
+  ]);
+  for (const table of [...SECTION_TABLES.map(([name]) => name), 'lumpSum']) {
+    await connection.runAsync(`DELETE FROM ${table} WHERE scenarioId = ?`, [id]);
+  }
+  await insertSections(connection, [scenario]);
+}
+
+export async function deleteScenarioRow(connection: SqlConnection, scenarioId: string): Promise<void> {
+  await connection.runAsync('DELETE FROM scenario WHERE id = ?', [scenarioId]);
+}
+
+export async function deleteAllScenarioRows(connection: SqlConnection): Promise<void> {
+  await connection.runAsync('DELETE FROM scenario', []);
+}
+
+export async function countScenarios(connection: SqlConnection): Promise<number> {
+  const [row] = await connection.getAllAsync<{ rowCount: number }>(
+    'SELECT COUNT(*) AS rowCount FROM scenario',
+    [],
+  );
+  return row.rowCount;
+}
+
+type JoinedRow = Record<string, SqlValue> & Pick<Scenario, 'id' | 'createdAt' | 'updatedAt'>;
+
+/** Column names are unique across the joined tables, and each section's schema keeps only its own. */
+function parseScenario(row: JoinedRow, lumpSums: unknown[]): Scenario {
+  const parseJsonColumn = (column: string): unknown => JSON.parse(String(row[column]));
+  const content = storedContentSchema.parse({
+    ...row,
+    loan: {
+      ...row,
+      rateChanges: parseJsonColumn('rateChanges'),
+      overpaymentCap: parseJsonColumn('overpaymentCap'),
+    },
+    cashFlow: row,
+    lumpSums,
+    investment: row,
+    tax: row,
+    strategies: { ...row, hybridSplitsPct: parseJsonColumn('hybridSplitsPct') },
+  });
+  return { id: row.id, createdAt: row.createdAt, updatedAt: row.updatedAt, content };
+}
+
+/** The readable scenarios among `scenarioIds`, in that order. Missing and unreadable ones are left out. */
+export async function readScenarios(connection: SqlConnection, scenarioIds: string[]): Promise<Scenario[]> {
+  const idList = `(${scenarioIds.map(() => '?').join(', ')})`;
+  const joins = SECTION_TABLES.map(([table]) => `JOIN ${table} ON ${table}.scenarioId = scenario.id`);
+  const rows = await connection.getAllAsync<JoinedRow>(
+    `SELECT * FROM scenario ${joins.join(' ')} WHERE id IN ${idList}`,
+    scenarioIds,
+  );
+  const lumpSumRows = await connection.getAllAsync<{ scenarioId: string }>(
+    `SELECT scenarioId, date, amount, target FROM lumpSum WHERE scenarioId IN ${idList} ORDER BY position`,
+    scenarioIds,
+  );
+  const lumpSumsById = group(lumpSumRows, (row) => row.scenarioId);
+  return rows
+    .sort((first, second) => scenarioIds.indexOf(first.id) - scenarioIds.indexOf(second.id))
+    .flatMap((row) => parseOrNull(() => parseScenario(row, lumpSumsById.get(row.id) ?? [])) ?? []);
+}
+
+type SummaryRow = Pick<ScenarioSummary, 'id' | 'name' | 'updatedAt'> & {
+  region: string;
+  runAt: string;
+  isStale: number;
+  summary: string | null;
+};
+
+function parseSummary({ id, name, updatedAt, region, runAt, isStale, summary }: SummaryRow): ScenarioSummary {
+  const runSummary =
+    summary === null ? null : parseOrNull(() => storedSummarySchema.parse(JSON.parse(summary)));
+  return {
+    id,
+    name: String(name),
+    region: REGIONS.find((knownRegion) => knownRegion === region) ?? 'NONE',
+    updatedAt,
+    run: runSummary && { ...runSummary, runAt, isStale: isStale === 1 },
+  };
+}
+
+/** Every scenario's summary, most recently updated first, or only those of `scenarioId`. Reads no series. */
+export async function readSummaries(
+  connection: SqlConnection,
+  scenarioId?: string,
+): Promise<ScenarioSummary[]> {
+  const rows = await connection.getAllAsync<SummaryRow>(
+    `SELECT id, name, region, updatedAt, runAt, summary, (isStale OR modelVersion <> ?) AS isStale
+     FROM scenario LEFT JOIN run ON run.scenarioId = scenario.id AND run.kind = 'deterministic'
+     ${scenarioId === undefined ? '' : 'WHERE id = ?'}
+     ORDER BY updatedAt DESC, scenario.rowid DESC`,
+    scenarioId === undefined ? [MODEL_VERSION] : [MODEL_VERSION, scenarioId],
+  );
+  return rows.map(parseSummary);
+}
