@@ -1,0 +1,133 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { useFormatter } from '../../hooks/useFormatter';
+import { commonText } from '../../locales/en/common';
+import { createThemedStyles, useTheme } from '../../styles/theme';
+import { FONT_FAMILIES } from '../../styles/tokens';
+import { parseDecimal } from '../../utils/parseDecimal';
+import { AppText } from './AppText';
+import { useFieldStyles } from './Field';
+import { Touchable } from './Touchable';
+
+/** Enough to keep every digit of a typed amount or rate. */
+const MAX_FRACTION_DIGITS = 6;
+
+type FilledInputProps = Omit<TextInputProps, 'onBlur'> & {
+  label: string;
+  value: string;
+  onChangeText(text: string): void;
+  onBlur?(): void;
+  isInvalid?: boolean;
+  leading?: ReactNode;
+  /** A unit, such as "% a year". */
+  suffix?: string;
+  ref?: Ref<TextInput>;
+};
+
+/** The filled text box. Put it inside a `Field`, which draws the label and the error. */
+export function FilledInput({
+  label,
+  isInvalid,
+  leading,
+  suffix,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: FilledInputProps) {
+  const styles = useStyles();
+  const fieldStyles = useFieldStyles();
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <View style={[fieldStyles.box, isFocused && fieldStyles.focusedBox, isInvalid && fieldStyles.invalidBox]}>
+      {leading}
+      <TextInput
+        aria-label={label}
+        accessibilityHint={suffix}
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.accent}
+        style={[styles.input, inputProps.value === '' && styles.placeholder]}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={() => {
+          setIsFocused(false);
+          onBlur?.();
+        }}
+        {...inputProps}
+      />
+      {suffix !== undefined && (
+        <AppText variant="caption" color="textSecondary" aria-hidden>
+          {suffix}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+type NumberInputProps = Omit<FilledInputProps, 'leading'> & {
+  currencySymbol?: string;
+  /** Adds a sign button, because the iOS decimal pad has no minus key. */
+  allowsNegative?: boolean;
+};
+
+/** Holds text as typed, selects it on focus, and formats it on blur if it can be read. */
+export function NumberInput({ currencySymbol, allowsNegative, onBlur, ...inputProps }: NumberInputProps) {
+  const styles = useStyles();
+  const { decimalSeparator, formatNumber } = useFormatter();
+  const { label, value, onChangeText } = inputProps;
+
+  function formatOnBlur() {
+    const parsed = parseDecimal(value, decimalSeparator);
+    const formattedText = 'value' in parsed ? formatNumber(parsed.value, MAX_FRACTION_DIGITS) : value;
+    if (formattedText !== value) onChangeText(formattedText);
+    onBlur?.();
+  }
+
+  const toggleSign = () => onChangeText(/^\s*[-−]/.test(value) ? value.replace(/^\s*[-−]/, '') : `−${value}`);
+
+  const leading = (
+    <>
+      {allowsNegative && (
+        <Touchable label={commonText.toggleSign(label)} onPress={toggleSign} style={styles.signButton}>
+          <AppText variant="heading" color="accentText">
+            ±
+          </AppText>
+        </Touchable>
+      )}
+      {currencySymbol !== undefined && (
+        <AppText variant="heading" color="accentText" aria-hidden>
+          {currencySymbol}
+        </AppText>
+      )}
+    </>
+  );
+  return (
+    <FilledInput
+      inputMode="decimal"
+      selectTextOnFocus
+      autoCorrect={false}
+      leading={leading}
+      onBlur={formatOnBlur}
+      {...inputProps}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingHorizontal: 0,
+    paddingVertical: 10,
+    fontFamily: FONT_FAMILIES.semiBold,
+    fontSize: 18,
+    color: colors.textPrimary,
+  },
+  placeholder: { fontFamily: FONT_FAMILIES.regular },
+  signButton: { alignItems: 'center', justifyContent: 'center', marginLeft: -12, marginRight: -10 },
+}));

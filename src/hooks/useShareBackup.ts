@@ -1,0 +1,3 @@
+export function useShareBackup() {
+  return { shareBackup: async (_scenarioIds: string[]) => undefined, isSharing: false };
+}
