@@ -1,0 +1,5 @@
+import { ScreenHeader } from '../../components/common/Header';
+
+export function AssumptionsScreen() {
+  return <ScreenHeader title="Assumptions" />;
+}

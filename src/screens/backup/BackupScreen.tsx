@@ -1,0 +1,5 @@
+import { ScreenHeader } from '../../components/common/Header';
+
+export function BackupScreen() {
+  return <ScreenHeader title="Backup" />;
+}

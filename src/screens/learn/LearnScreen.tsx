@@ -1,0 +1,5 @@
+import { ScreenHeader } from '../../components/common/Header';
+
+export function LearnScreen() {
+  return <ScreenHeader title="Learn" />;
+}

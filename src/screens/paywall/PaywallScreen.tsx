@@ -1,0 +1,5 @@
+import { ScreenHeader } from '../../components/common/Header';
+
+export function PaywallScreen() {
+  return <ScreenHeader title="Paywall" />;
+}

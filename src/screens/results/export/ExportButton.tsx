@@ -1,0 +1,5 @@
+import type { ScenarioDetail } from '../../../scenario/types';
+
+export function ExportButton(_props: { detail: ScenarioDetail }) {
+  return null;
+}

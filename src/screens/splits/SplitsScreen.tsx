@@ -1,0 +1,5 @@
+import { ScreenHeader } from '../../components/common/Header';
+
+export function SplitsScreen() {
+  return <ScreenHeader title="Splits" />;
+}
