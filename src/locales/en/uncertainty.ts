@@ -1,0 +1,30 @@
+export const uncertaintyText = {
+  share: { belowOnePercent: '<1%', aboveNinetyNinePercent: '>99%' },
+  headline: {
+    sentence: (count: string) => `of ${count} simulations end with invest first higher than pay debt first.`,
+    tieFigure: 'A tie',
+    tieSentence: (count: string) => `Invest first and pay debt first end level in all ${count} simulations.`,
+    margin: (points: string) => `Sampling margin: ±${points} percentage points.`,
+    tieShare: (share: string) => `${share} end in a tie.`,
+    zeroVolatility: 'Volatility is 0%, so every simulation is the same.',
+  },
+  table: {
+    title: (month: string) => `Net worth in ${month}`,
+    strategyColumn: 'Strategy',
+    percentileColumns: ['Low 10th', 'Middle 50th', 'High 90th'],
+    note: (basis: string) => `Percentiles, ${basis}. Net worth excludes your home.`,
+  },
+  tails: {
+    title: 'How far apart they can end',
+    lowest: 'Lowest tenth',
+    highest: 'Highest tenth',
+    level: 'Level',
+    describeTail: (gap: string) => `In 1 simulation in 10, invest first ends ${gap}.`,
+    atLeastBehind: (amount: string) => `at least ${amount} behind pay debt first`,
+    atMostBehind: (amount: string) => `no more than ${amount} behind pay debt first`,
+    atLeastAhead: (amount: string) => `at least ${amount} ahead of pay debt first`,
+    atMostAhead: (amount: string) => `no more than ${amount} ahead of pay debt first`,
+    levelOrBehind: 'level with pay debt first, or behind it',
+    levelOrAhead: 'level with pay debt first, or ahead of it',
+  },
+};
