@@ -1,6 +1,6 @@
 import { getAbsoluteMonth, getMonthIndex, MONTHS_PER_YEAR } from './calendar';
 import { calculateMonthlyRate, calculateRepaymentSchedule } from './repayment';
-import { createSeries } from './series';
+import { allocateSeries, createZeroSeries } from './series';
 import type { LumpSumTarget, ScenarioInputs } from './types';
 
 /** The monthly series that every strategy shares. Index 0 is unused and holds 0. */
@@ -18,8 +18,8 @@ export function createBudget(inputs: ScenarioInputs): Budget {
   const { startYearMonth, horizonYears, loan, cashFlow } = inputs;
   const monthCount = horizonYears * MONTHS_PER_YEAR;
 
-  const monthlyLoanRate = createSeries(monthCount);
-  const scheduledRepayment = createSeries(monthCount);
+  const monthlyLoanRate = allocateSeries(monthCount);
+  const scheduledRepayment = allocateSeries(monthCount);
   const schedule = calculateRepaymentSchedule(loan, startYearMonth);
   const firstMonths = schedule.map((entry) => getMonthIndex(startYearMonth, entry.effectiveYearMonth));
   schedule.forEach(({ annualRatePct, monthlyRepayment }, entryIndex) => {
@@ -29,7 +29,7 @@ export function createBudget(inputs: ScenarioInputs): Budget {
     scheduledRepayment.fill(monthlyRepayment, firstMonth, nextEntryMonth);
   });
 
-  const surplus = createSeries(monthCount);
+  const surplus = allocateSeries(monthCount);
   for (let yearIndex = 0; yearIndex < horizonYears; yearIndex++) {
     const firstMonth = yearIndex * MONTHS_PER_YEAR + 1;
     const amount = cashFlow.monthlySurplus * (1 + cashFlow.surplusGrowthPct / 100) ** yearIndex;
@@ -38,10 +38,10 @@ export function createBudget(inputs: ScenarioInputs): Budget {
 
   const moneyIn = surplus.map((amount, month) => amount + scheduledRepayment[month]);
   const lumpSums = {
-    debt: createSeries(monthCount),
-    invest: createSeries(monthCount),
-    offset: createSeries(monthCount),
-    strategy: createSeries(monthCount),
+    debt: createZeroSeries(monthCount),
+    invest: createZeroSeries(monthCount),
+    offset: createZeroSeries(monthCount),
+    strategy: createZeroSeries(monthCount),
   };
   const monthBeforeStart = getAbsoluteMonth(startYearMonth) - 1;
   for (const { date, amount, target } of inputs.lumpSums) {

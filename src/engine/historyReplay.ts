@@ -35,7 +35,7 @@ export type HistoryReplayResult = {
   highestWindowIndex: number;
 };
 
-const WINDOWS_PER_STEP = 25;
+const WINDOWS_PER_STEP = 50;
 
 function countWindows(inputs: ScenarioInputs, realGrossReturns: readonly number[]): number {
   const monthCount = inputs.horizonYears * MONTHS_PER_YEAR;

@@ -1,20 +1,21 @@
 import { MONTHS_PER_YEAR } from './calendar';
 import type { StrategyPlan } from './strategyPlan';
 
-/** One strategy on one path of returns, at the end of a month. */
-type Portfolio = {
-  /** Market value, before gains tax. */
-  investments: number;
-  /** The sum of every month's opening investments. Times the after-tax yield, it is the income so far. */
-  incomeBase: number;
+/**
+ * One strategy on several paths of returns, at the end of a month. The arrays are indexed by path. They are
+ * typed because Hermes allocates for each fractional number stored in an object, which causes long GC pauses.
+ */
+export type PortfolioBatch = {
+  plan: StrategyPlan;
+  /** The market value of the investments, before gains tax. */
+  marketValues: Float64Array;
+  /** The sum of every month's opening market value. Times the after-tax yield, it is the income so far. */
+  incomeBases: Float64Array;
   /** The tax due if the investments were sold now. */
-  gainsTax: number;
-  /** Investments after gains tax, plus the offset and all cash. */
-  value: number;
+  gainsTaxes: Float64Array;
+  /** Investments after gains tax, plus the offset and all cash, minus the debt. */
+  netWorths: Float64Array;
 };
-
-/** One strategy on several paths. Both arrays are indexed by path. */
-export type PortfolioBatch = { plan: StrategyPlan; portfolios: Portfolio[]; netWorths: Float64Array };
 
 /**
  * Monthly growth factors, each a gross return plus the plan's `growthAdjustment`. Path `p` reads consecutive
@@ -28,10 +29,14 @@ export function createPortfolioBatch(
   netWorths: Float64Array = new Float64Array(1),
 ): PortfolioBatch {
   const { debt, offset, cash } = plan.balances;
-  const value = offset[0] + cash[0];
-  const createPortfolio = () => ({ investments: 0, incomeBase: 0, gainsTax: 0, value });
-  const portfolios = Array.from({ length: netWorths.length }, createPortfolio);
-  return { plan, portfolios, netWorths: netWorths.fill(value - debt[0]) };
+  const pathCount = netWorths.length;
+  return {
+    plan,
+    marketValues: new Float64Array(pathCount),
+    incomeBases: new Float64Array(pathCount),
+    gainsTaxes: new Float64Array(pathCount),
+    netWorths: netWorths.fill(offset[0] + cash[0] - debt[0]),
+  };
 }
 
 /**
@@ -41,7 +46,7 @@ export function createPortfolioBatch(
  * It takes a batch, and reads every constant before the loops, because Hermes inlines and hoists nothing.
  */
 export function advancePortfolios(
-  { plan, portfolios, netWorths }: PortfolioBatch,
+  { plan, marketValues, incomeBases, gainsTaxes, netWorths }: PortfolioBatch,
   { growthFactors, firstIndex, stride }: ReturnPaths,
   fromMonth: number,
   toMonth: number,
@@ -49,29 +54,27 @@ export function advancePortfolios(
   const { contributions, balances, firstContributionMonth } = plan;
   const { incomeIndexation, reinvestedYield, paidOutYield, gainsTaxRate } = plan.rates;
   const contributionBasis = plan.contributionBasis[toMonth];
-  const offsetAndCash = balances.offset[toMonth] + balances.cash[toMonth];
-  const debt = balances.debt[toMonth];
+  const netWorthOutsideInvestments =
+    balances.offset[toMonth] + balances.cash[toMonth] - balances.debt[toMonth];
   // There is nothing to grow before the first contribution.
   const firstMonth = fromMonth < firstContributionMonth ? firstContributionMonth : fromMonth + 1;
   let monthOffset = firstIndex - (fromMonth + 1);
 
-  for (let pathIndex = 0, pathCount = portfolios.length; pathIndex < pathCount; pathIndex++) {
-    const portfolio = portfolios[pathIndex];
-    let { investments, incomeBase } = portfolio;
+  for (let pathIndex = 0, pathCount = netWorths.length; pathIndex < pathCount; pathIndex++) {
+    let marketValue = marketValues[pathIndex];
+    let incomeBase = incomeBases[pathIndex];
 
     for (let month = firstMonth; month <= toMonth; month++) {
-      incomeBase = incomeBase * incomeIndexation + investments;
-      investments = investments * growthFactors[monthOffset + month] + contributions[month];
+      incomeBase = incomeBase * incomeIndexation + marketValue;
+      marketValue = marketValue * growthFactors[monthOffset + month] + contributions[month];
     }
 
-    const gain = investments - contributionBasis - incomeBase * reinvestedYield;
+    const gain = marketValue - contributionBasis - incomeBase * reinvestedYield;
     const gainsTax = gain > 0 ? gain * gainsTaxRate : 0;
-    const value = investments - gainsTax + incomeBase * paidOutYield + offsetAndCash;
-    portfolio.investments = investments;
-    portfolio.incomeBase = incomeBase;
-    portfolio.gainsTax = gainsTax;
-    portfolio.value = value;
-    netWorths[pathIndex] = value - debt;
+    marketValues[pathIndex] = marketValue;
+    incomeBases[pathIndex] = incomeBase;
+    gainsTaxes[pathIndex] = gainsTax;
+    netWorths[pathIndex] = marketValue - gainsTax + incomeBase * paidOutYield + netWorthOutsideInvestments;
     monthOffset += stride;
   }
 }

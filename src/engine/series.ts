@@ -1,6 +1,13 @@
-/** A monthly series of `value`, with indices 0 to `monthCount`. */
-export function createSeries(monthCount: number, value = 0): number[] {
-  return new Array<number>(monthCount + 1).fill(value);
+/** A monthly series of zeros, with indices 0 to `monthCount`. */
+export function createZeroSeries(monthCount: number): number[] {
+  return new Array<number>(monthCount + 1).fill(0);
+}
+
+/** A monthly series with only index 0 set. The caller assigns every month; `fill` is slow in Hermes. */
+export function allocateSeries(monthCount: number, openingValue = 0): number[] {
+  const series = new Array<number>(monthCount + 1);
+  series[0] = openingValue;
+  return series;
 }
 
 export function calculateSum(values: ArrayLike<number>): number {
