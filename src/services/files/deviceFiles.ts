@@ -9,6 +9,9 @@ const EXPORT_DIRECTORY_NAME = 'exports';
 /** expo-print and expo-document-picker write to their own cache directories. */
 const CACHE_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, 'Print', 'DocumentPicker'];
 
+/** Android's WebView otherwise follows the system font size, which would overflow fixed pages. */
+const PRINT_TEXT_ZOOM_PCT = 100;
+
 const UNIFORM_TYPE_IDENTIFIERS = {
   'text/csv': 'public.comma-separated-values-text',
   'application/json': 'public.json',
@@ -30,12 +33,19 @@ function shareFile(file: File, mimeType: keyof typeof UNIFORM_TYPE_IDENTIFIERS):
 export const deviceFiles: FileService = {
   async shareTextFile({ fileName, mimeType, text }) {
     const file = prepareExportFile(fileName);
-    file.write(text);
+    // As bytes, so that no native string conversion can drop a leading byte-order mark.
+    file.write(new TextEncoder().encode(text));
     await shareFile(file, mimeType);
   },
 
   async sharePdf({ fileName, html, widthPoints, heightPoints }) {
-    const { uri } = await printToFileAsync({ html, width: widthPoints, height: heightPoints });
+    // Both platforms print with no margins by default; the document draws its own.
+    const { uri } = await printToFileAsync({
+      html,
+      width: widthPoints,
+      height: heightPoints,
+      textZoom: PRINT_TEXT_ZOOM_PCT,
+    });
     const file = prepareExportFile(fileName);
     await new File(uri).move(file);
     await shareFile(file, 'application/pdf');
