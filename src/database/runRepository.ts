@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
 import { MODEL_VERSION } from '../engine';
+import { listSplits } from '../scenario/strategies';
 import type {
   DeterministicRun,
   RunSource,
@@ -108,18 +109,21 @@ async function readRun<Run>(
   }));
 }
 
-export function readDeterministicRun(
+export async function readDeterministicRun(
   connection: SqlConnection,
   scenarioId: string,
 ): Promise<DeterministicRun | null> {
-  return readRun(connection, [scenarioId, 'deterministic'], (_, resultRows) => ({
-    strategies: storedStrategyResultSchema
-      .array()
-      .min(1)
-      .parse(
-        resultRows.map((row) => ({ ...row, ...JSON.parse(row.otherTotals), series: JSON.parse(row.series) })),
-      ),
+  const run = await readRun(connection, [scenarioId, 'deterministic'], (_, resultRows) => ({
+    strategies: resultRows.map((row) =>
+      storedStrategyResultSchema.parse({
+        ...row,
+        ...JSON.parse(row.otherTotals),
+        series: JSON.parse(row.series),
+      }),
+    ),
   }));
+  const hasEverySplit = run !== null && run.strategies.length === listSplits(run.content.strategies).length;
+  return hasEverySplit ? run : null;
 }
 
 export function readSimulationRun(
