@@ -28,8 +28,13 @@ function createPlatformProject(platform, otherPlatform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
     testPathIgnorePatterns: ['/node_modules/', `\\.${otherPlatform}\\.test\\.tsx$`],
-    testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+    testEnvironment: '<rootDir>/test/setup/platformEnvironment.js',
     transform: { '\\.mjs$': 'babel-jest' },
+    // Metro bundles this source. Jest would pick a prebuilt copy whose callbacks are not worklets.
+    moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     transformIgnorePatterns,
     setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/react-native-skia/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.tsx'],
@@ -42,7 +47,7 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
-      testEnvironment: 'node',
+      testEnvironment: '<rootDir>/test/setup/nodeEnvironment.js',
       testMatch: ['**/*.test.ts'],
       transform: { '\\.(ts|tsx|js|mjs)$': 'babel-jest' },
       transformIgnorePatterns,

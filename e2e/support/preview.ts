@@ -67,3 +67,16 @@ export async function expectAccessible(page) {
     );
   expect(findings).toEqual([]);
 }
+
+export async function swipeCardLeft(page, name) {
+  await waitForTransitions(page);
+  const { x, y, width, height } = await page
+    .getByRole('button', { name: `${name}, ` })
+    .first()
+    .boundingBox();
+  await page.mouse.move(x + width * 0.8, y + height * 0.6);
+  await page.mouse.down();
+  await page.mouse.move(x + width * 0.2, y + height * 0.6, { steps: 12 });
+  await page.mouse.up();
+  await waitForTransitions(page);
+}
