@@ -5,11 +5,14 @@ import { listSplits } from '../scenario/strategies';
 import type { ScenarioDetail } from '../scenario/types';
 import type { ScenarioState } from './scenarioStore';
 
-export type SimulationOutcome = 'stored' | 'cancelled' | 'failed';
+export const SIMULATION_COUNTS = [500, 1000, 5000];
+export const DEFAULT_SIMULATION_COUNT = 1000;
+
+type SimulationOutcome = 'stored' | 'cancelled' | 'failed';
 
 export type SimulationState = {
-  /** At most one simulation runs at a time. `progress` is from 0 to 1. */
-  activeRun: { scenarioId: string; simulationCount: number; progress: number } | null;
+  /** At most one simulation runs at a time. `progressStore` holds its completed fraction, from 0 to 1. */
+  activeRun: { scenarioId: string; simulationCount: number; progressStore: StoreApi<number> } | null;
   /** Supersedes the active run. Never rejects. */
   startSimulation(detail: ScenarioDetail, simulationCount: number): Promise<SimulationOutcome>;
   cancelSimulation(): void;
@@ -25,18 +28,16 @@ export function createSimulationStore(scenarioStore: StoreApi<ScenarioState>, ge
       get().cancelSimulation();
       activeController = new AbortController();
       const { signal } = activeController;
-      const setProgress = (progress: number) => {
-        if (!signal.aborted) set({ activeRun: { scenarioId, simulationCount, progress } });
-      };
+      const progressStore = createStore(() => 0);
+      set({ activeRun: { scenarioId, simulationCount, progressStore } });
 
-      setProgress(0);
       try {
         const debtSplitsPct = listSplits(content.strategies);
         const runOptions = {
           debtSplitsPct,
           simulationCount,
           seed: inputsHash,
-          onProgress: setProgress,
+          onProgress: (fraction: number) => progressStore.setState(fraction),
           signal,
         };
         const result = await runMonteCarlo(inputs, runOptions);
