@@ -8,7 +8,7 @@ import {
   listSimulatedSplits,
 } from './comparison';
 import { calculateInflationFactor } from './inflation';
-import { findMedianIndex } from './percentiles';
+import { findMedianIndex, findRange } from './percentiles';
 import { simulateEndNetWorths } from './portfolio';
 import { simulateProjection } from './projection';
 import { calculatePortfolioRates, createStrategyPlan } from './strategyPlan';
@@ -64,7 +64,7 @@ function* generateHistoryReplay(
   const growthFactors = convertToGrowthFactors(inputs, realGrossReturns);
   const budget = createBudget(inputs);
   const simulatedSplitsPct = listSimulatedSplits(debtSplitsPct);
-  const endNetWorthsBySplit: Record<number, Float64Array> = {};
+  const endNetWorthsBySplit: Record<number, number[]> = {};
 
   for (const [splitIndex, debtSplitPct] of simulatedSplitsPct.entries()) {
     const plan = createStrategyPlan(inputs, debtSplitPct, budget);
@@ -75,7 +75,7 @@ function* generateHistoryReplay(
       const paths = { growthFactors, firstIndex, stride: 1 };
       endNetWorths.set(simulateEndNetWorths(plan, paths, pathCount), firstIndex);
     }
-    endNetWorthsBySplit[debtSplitPct] = endNetWorths;
+    endNetWorthsBySplit[debtSplitPct] = Array.from(endNetWorths);
   }
 
   yield 1;
@@ -83,6 +83,7 @@ function* generateHistoryReplay(
     endNetWorthsBySplit[INVEST_FIRST_SPLIT_PCT],
     endNetWorthsBySplit[DEBT_FIRST_SPLIT_PCT],
   );
+  const { min, max } = findRange(differences);
   return {
     windowCount,
     investFirstHigherFraction,
@@ -90,11 +91,11 @@ function* generateHistoryReplay(
     differences: Array.from(differences),
     strategies: debtSplitsPct.map((debtSplitPct) => ({
       debtSplitPct,
-      endNetWorths: Array.from(endNetWorthsBySplit[debtSplitPct]),
+      endNetWorths: endNetWorthsBySplit[debtSplitPct],
     })),
-    lowestWindowIndex: differences.indexOf(Math.min(...differences)),
+    lowestWindowIndex: differences.indexOf(min),
     medianWindowIndex: findMedianIndex(differences),
-    highestWindowIndex: differences.indexOf(Math.max(...differences)),
+    highestWindowIndex: differences.indexOf(max),
   };
 }
 

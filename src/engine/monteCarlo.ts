@@ -131,7 +131,6 @@ function* generateMonteCarlo(
     runsBySplit[INVEST_FIRST_SPLIT_PCT].netWorths,
     runsBySplit[DEBT_FIRST_SPLIT_PCT].netWorths,
   );
-  yield 1;
   return {
     simulationCount,
     strategies: debtSplitsPct.map((debtSplitPct) => summarizeRun(runsBySplit[debtSplitPct])),

@@ -4,7 +4,7 @@ export type Percentiles = { p10: number; p50: number; p90: number };
 
 const BIN_COUNT = 256;
 
-function findRange(values: Float64Array): { min: number; max: number } {
+export function findRange(values: Float64Array): { min: number; max: number } {
   let min = Infinity;
   let max = -Infinity;
   for (let index = 0, count = values.length; index < count; index++) {
