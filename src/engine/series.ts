@@ -1,9 +1,9 @@
-/** A monthly series of zeros, with indices 0 to `monthCount`. */
-export function createZeroSeries(monthCount: number): number[] {
-  return new Array<number>(monthCount + 1).fill(0);
+/** A monthly series of zeros, with indices 0 to `monthCount`. Typed, so only for use inside the engine. */
+export function createZeroSeries(monthCount: number): Float64Array {
+  return new Float64Array(monthCount + 1);
 }
 
-/** A monthly series with only index 0 set. The caller assigns every month; `fill` is slow in Hermes. */
+/** A monthly series for results, which are stored as JSON. Only index 0 is set: the caller assigns the rest. */
 export function allocateSeries(monthCount: number, openingValue = 0): number[] {
   const series = new Array<number>(monthCount + 1);
   series[0] = openingValue;
