@@ -17,6 +17,18 @@ import type { ScenarioContent } from './types';
 
 const capEndSchema = fields.yearMonth.nullable();
 
+export const rateChangesSchema = z
+  .array(z.object({ effectiveYearMonth: fields.yearMonth, annualRatePct: fields.loanRatePct }))
+  .max(MAX_RATE_CHANGE_COUNT, validationText.tooMany(MAX_RATE_CHANGE_COUNT));
+
+export const lumpSumsSchema = z
+  .array(z.object({ date: fields.date, amount: fields.amount, target: z.enum(options.LUMP_SUM_TARGETS) }))
+  .max(MAX_LUMP_SUM_COUNT, validationText.tooMany(MAX_LUMP_SUM_COUNT));
+
+export const hybridSplitsSchema = z
+  .array(fields.splitPct)
+  .max(MAX_HYBRID_COUNT, validationText.tooMany(MAX_HYBRID_COUNT));
+
 const loanSchema = z.object({
   balance: fields.amount,
   annualRatePct: fields.loanRatePct,
@@ -28,9 +40,7 @@ const loanSchema = z.object({
   compounding: z.enum(options.COMPOUNDING_MODES),
   extraPaymentTarget: z.enum(options.EXTRA_PAYMENT_TARGETS),
   releasedOffsetTarget: z.enum(options.RELEASED_OFFSET_TARGETS),
-  rateChanges: z
-    .array(z.object({ effectiveYearMonth: fields.yearMonth, annualRatePct: fields.loanRatePct }))
-    .max(MAX_RATE_CHANGE_COUNT, validationText.tooMany(MAX_RATE_CHANGE_COUNT)),
+  rateChanges: rateChangesSchema,
   overpaymentCap: z
     .discriminatedUnion('kind', [
       z.object({ kind: z.literal('percent'), annualLimit: fields.capPct, endYearMonth: capEndSchema }),
@@ -48,9 +58,7 @@ const contentFieldsSchema = z.object({
   inflationPct: fields.inflationPct,
   loan: loanSchema,
   cashFlow: z.object({ monthlySurplus: fields.monthlySurplus, surplusGrowthPct: fields.surplusGrowthPct }),
-  lumpSums: z
-    .array(z.object({ date: fields.date, amount: fields.amount, target: z.enum(options.LUMP_SUM_TARGETS) }))
-    .max(MAX_LUMP_SUM_COUNT, validationText.tooMany(MAX_LUMP_SUM_COUNT)),
+  lumpSums: lumpSumsSchema,
   investment: z.object({
     expectedReturnPct: fields.returnPct,
     volatilityPct: fields.volatilityPct,
@@ -71,7 +79,7 @@ const contentFieldsSchema = z.object({
   strategies: z.object({
     debtFirst: z.boolean(),
     investFirst: z.boolean(),
-    hybridSplitsPct: z.array(fields.splitPct).max(MAX_HYBRID_COUNT, validationText.tooMany(MAX_HYBRID_COUNT)),
+    hybridSplitsPct: hybridSplitsSchema,
   }),
 });
 

@@ -5,13 +5,11 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { commonText } from '../../locales/en/common';
 import { createThemedStyles, useTheme } from '../../styles/theme';
 import { FONT_FAMILIES } from '../../styles/tokens';
+import { formatInputNumber } from '../../utils/formatInputNumber';
 import { parseDecimal } from '../../utils/parseDecimal';
 import { AppText } from './AppText';
 import { useFieldStyles } from './Field';
 import { Touchable } from './Touchable';
-
-/** Enough to keep every digit of a typed amount or rate. */
-const MAX_FRACTION_DIGITS = 6;
 
 type FilledInputProps = Omit<TextInputProps, 'onBlur'> & {
   label: string;
@@ -77,12 +75,12 @@ type NumberInputProps = Omit<FilledInputProps, 'leading'> & {
 /** Holds text as typed, selects it on focus, and formats it on blur if it can be read. */
 export function NumberInput({ currencySymbol, allowsNegative, onBlur, ...inputProps }: NumberInputProps) {
   const styles = useStyles();
-  const { decimalSeparator, formatNumber } = useFormatter();
+  const formatter = useFormatter();
   const { label, value, onChangeText } = inputProps;
 
   function formatOnBlur() {
-    const parsed = parseDecimal(value, decimalSeparator);
-    const formattedText = 'value' in parsed ? formatNumber(parsed.value, MAX_FRACTION_DIGITS) : value;
+    const parsed = parseDecimal(value, formatter.decimalSeparator);
+    const formattedText = 'value' in parsed ? formatInputNumber(parsed.value, formatter) : value;
     if (formattedText !== value) onChangeText(formattedText);
     onBlur?.();
   }

@@ -25,6 +25,8 @@ export const validationText = {
   capPercent: describePercentRange('a limit', INPUT_LIMITS.sharePct),
   inflation: describePercentRange('inflation', INPUT_LIMITS.inflationPct),
   horizon: `Enter whole years from ${INPUT_LIMITS.horizonYears.min} to ${INPUT_LIMITS.horizonYears.max}`,
+  unreadable: 'That can’t be read as a number',
+  wholeMonths: 'Enter whole years and months',
   noStrategy: 'Switch on at least one strategy',
   duplicateRateChange: 'There is already a rate change in this month',
   yieldAboveReturn: (points: number) => `Enter a yield no more than ${points} points above the return`,

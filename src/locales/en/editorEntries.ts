@@ -1,0 +1,32 @@
+/** The editor's two lists, lump sums and rate changes, and the sheets that edit their entries. */
+export const entryText = {
+  add: 'Add',
+  update: 'Update',
+  remove: 'Remove',
+  discardQuestion: 'Discard what you entered here?',
+  showMore: (hiddenCount: number) => `Show more (${hiddenCount} hidden)`,
+  limitReached: (maxCount: number) => `That is the limit of ${maxCount}.`,
+  lumpSum: {
+    title: 'Lump sum',
+    add: 'Add a lump sum',
+    empty: 'A bonus, an inheritance or any other one-off amount.',
+    amount: 'Amount',
+    date: 'Date',
+    target: 'Where it goes',
+    targetHelp: 'Where a lump sum goes',
+    strategyDetail: 'Each strategy treats it like spare cash',
+  },
+  rateChange: {
+    title: 'Rate change',
+    add: 'Add a rate change',
+    empty: 'For example, when a fixed rate ends.',
+    rate: 'New rate',
+    month: 'First month at the new rate',
+    monthHint: 'For a fixed rate, the month after it ends.',
+    chosenMonth: (month: string) => `From ${month}`,
+    summary: (rate: string, month: string) => `${rate} from ${month}`,
+    repayment: (repayment: string) => `Repayment becomes ${repayment}`,
+    repaymentNote: 'New repayments are shown as they would be with no extra payments.',
+    outsideTerm: 'Outside the time left, so it has no effect',
+  },
+};

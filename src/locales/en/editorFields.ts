@@ -1,0 +1,48 @@
+/** The label of each editor field, by form value name. */
+export const fieldLabels = {
+  balance: 'Balance',
+  annualRatePct: 'Interest rate',
+  termYears: 'Time left',
+  offsetBalance: 'Offset account',
+  frequency: 'Repayments',
+  compounding: 'Interest compounds',
+  acceleratedRepayment: 'Accelerated repayments',
+  rateChanges: 'Rate changes',
+  hasOverpaymentCap: 'Overpayment limit',
+  capKind: 'Limit is set as',
+  capLimit: 'Yearly limit',
+  capEnd: 'Limit applies until',
+  extraPaymentTarget: 'Extra payments go to',
+  releasedOffsetTarget: 'Offset money the loan no longer needs is',
+  monthlySurplus: 'Monthly amount',
+  surplusGrowthPct: 'Grows by',
+  lumpSums: 'Lump sums',
+  expectedReturnPct: 'Expected return',
+  incomeYieldPct: 'Income yield',
+  feePct: 'Fees',
+  volatilityPct: 'Volatility',
+  reinvestIncome: 'Reinvest income',
+  region: 'Region',
+  bandId: 'Income band',
+  marginalRatePct: 'Marginal rate',
+  creditedSharePct: 'Share of dividends with a credit',
+  accountType: 'Investment account',
+  interestDeductible: 'Loan interest is deductible',
+  incomeTaxable: 'Investment income is taxed',
+  dividendCreditOverridePct: 'Dividend credit',
+  capitalGainsMode: 'Capital gains',
+  capitalGainsRateOverridePct: 'Rate on gains',
+  horizonYears: 'Compare over',
+  inflationPct: 'Inflation',
+  startYearMonth: 'Start month',
+  debtFirst: 'Pay debt first',
+  investFirst: 'Invest first',
+  isHybridOn: 'Hybrid',
+  name: 'Name',
+  currency: 'Currency',
+};
+
+/** Names the field of an issue. The rule that one strategy must be on belongs to no single switch. */
+export function getIssueLabel(name: keyof typeof fieldLabels): string {
+  return name === 'debtFirst' ? 'Strategies' : fieldLabels[name];
+}

@@ -1,0 +1,84 @@
+import { useDeferredValue, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { StrategyMarker } from '../../components/charts/SeriesMarker';
+import { AppText, FigureText } from '../../components/common/AppText';
+import { calculateEndNetWorth } from '../../engine';
+import { usePlanAllowances } from '../../hooks/useStores';
+import { editorText } from '../../locales/en/editor';
+import { getStrategyName } from '../../locales/en/strategies';
+import { getHeadline } from '../../scenario/headline';
+import { deriveScenarioInputs } from '../../scenario/inputs';
+import { listSplits } from '../../scenario/strategies';
+import type { Headline, ScenarioContent } from '../../scenario/types';
+import { layoutStyles } from '../../styles/theme';
+import type { Formatter } from '../../utils/formatter';
+import { useEditorFormatter, useEditorState } from './editorContext';
+
+/** The headline compares the two outer splits, so no other is calculated. */
+function calculateHeadline(content: ScenarioContent, maxHybridCount: number): Headline {
+  const inputs = deriveScenarioInputs(content);
+  const results = listSplits(content.strategies, maxHybridCount)
+    .filter((_, index, splitsPct) => index === 0 || index === splitsPct.length - 1)
+    .map((debtSplitPct) => ({ debtSplitPct, endNetWorth: calculateEndNetWorth(inputs, debtSplitPct) }));
+  return getHeadline(results);
+}
+
+type HeadlineText = { caption: string; figure: string; debtSplitPct?: number; spokenSummary?: string };
+
+function describeHeadline(headline: Headline, formatter: Formatter): HeadlineText {
+  const text = editorText.footer;
+  if (headline.kind === 'tie') return { caption: text.tieCaption, figure: text.tie };
+  if (headline.kind === 'single') {
+    return {
+      caption: text.netWorth,
+      figure: formatter.formatMoney(headline.amount),
+      debtSplitPct: headline.debtSplitPct,
+    };
+  }
+  const strategyName = getStrategyName(headline.higherSplitPct);
+  return {
+    caption: text.difference(strategyName),
+    figure: formatter.formatSignedMoney(headline.amount),
+    debtSplitPct: headline.higherSplitPct,
+    spokenSummary: text.differenceSummary(strategyName, formatter.formatMoney(headline.amount)),
+  };
+}
+
+/** The modelled difference, calculated after the keystroke has been drawn. `isCompact` fits the keyboard toolbar. */
+export function LiveHeadline({ isCompact }: { isCompact?: boolean }) {
+  const formatter = useEditorFormatter();
+  const { maxHybridCount } = usePlanAllowances();
+  const content = useDeferredValue(
+    useEditorState((state) => (state.issues.length === 0 ? state.content : null)),
+    null,
+  );
+  const headline = useMemo(
+    () => content && calculateHeadline(content, maxHybridCount),
+    [content, maxHybridCount],
+  );
+  if (!headline) return null;
+
+  const { caption, figure, debtSplitPct, spokenSummary } = describeHeadline(headline, formatter);
+  const maxFontSizeMultiplier = isCompact ? 1 : 1.5;
+  return (
+    <View accessible role="summary" aria-label={spokenSummary} style={isCompact && styles.compact}>
+      <View style={[layoutStyles.row, styles.caption]}>
+        {debtSplitPct !== undefined && <StrategyMarker debtSplitPct={debtSplitPct} />}
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          style={layoutStyles.shrink}
+        >
+          {caption}
+        </AppText>
+      </View>
+      <FigureText variant={isCompact ? 'labelStrong' : 'title'} maxFontSizeMultiplier={maxFontSizeMultiplier}>
+        {figure}
+      </FigureText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ compact: { alignItems: 'center' }, caption: { gap: 6 } });

@@ -1,0 +1,15 @@
+import { editorText } from '../../../locales/en/editor';
+import { FieldRow } from '../fields/FieldRow';
+import { NumberField } from '../fields/NumberField';
+import { SectionCard } from './SectionCard';
+
+export function SpareCashSection() {
+  return (
+    <SectionCard id="spareCash" icon="wallet-outline">
+      <FieldRow minWidths={[150, 150]}>
+        <NumberField name="monthlySurplus" isMoney hint={editorText.spareCashHint} />
+        <NumberField name="surplusGrowthPct" suffix={editorText.units.percentYearly} allowsNegative />
+      </FieldRow>
+    </SectionCard>
+  );
+}
