@@ -1,0 +1,100 @@
+import { Fragment, useEffect, useRef, useState } from 'react';
+import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
+
+import { AppText } from '../../components/common/AppText';
+import { ScreenHeader } from '../../components/common/Header';
+import { Icon } from '../../components/common/Icon';
+import { ListRow, RowGroup } from '../../components/common/Rows';
+import { Screen, ScrollBody } from '../../components/common/Screen';
+import { PageIntroduction, Prose } from '../../components/reading/Prose';
+import type { HelpTopic } from '../../config/helpTopics';
+import { getNextArticle } from '../../content/articleCatalog';
+import { calculateReadingMinutes } from '../../content/readingTime';
+import type { Article, ProseSection } from '../../content/types';
+import { useExampleFormatter } from '../../hooks/useExampleFormatter';
+import { learnText } from '../../locales/en/learn';
+import { createThemedStyles, layoutStyles } from '../../styles/theme';
+import { RADII, SPACING } from '../../styles/tokens';
+import { ExampleCard } from './ExampleCard';
+
+type MarkedSectionProps = { section: ProseSection; onLayout(event: LayoutChangeEvent): void };
+
+function MarkedSection({ section, onLayout }: MarkedSectionProps) {
+  const styles = useStyles();
+  return (
+    <View role="group" aria-label={learnText.markedSection} onLayout={onLayout} style={styles.marked}>
+      <View style={[layoutStyles.row, styles.markedLabel]}>
+        <Icon name="help-circle" size={18} color="accentText" />
+        <AppText variant="labelStrong" color="accentText" style={layoutStyles.shrink}>
+          {learnText.markedSection}
+        </AppText>
+      </View>
+      <Prose section={section} />
+    </View>
+  );
+}
+
+type ArticlePageProps = {
+  article: Article;
+  /** The page marks the section for this topic, and opens scrolled to it. */
+  topic?: HelpTopic;
+  onOpenArticle(articleId: string): void;
+};
+
+export function ArticlePage({ article, topic, onOpenArticle }: ArticlePageProps) {
+  const formatter = useExampleFormatter();
+  const scrollRef = useRef<ScrollView>(null);
+  const [markedSectionY, setMarkedSectionY] = useState<number | null>(null);
+  const nextArticle = getNextArticle(article);
+
+  // An effect and not the layout handler, which can run before the native scroll view has its content size.
+  useEffect(() => {
+    if (markedSectionY === null) return;
+    scrollRef.current?.scrollTo({ y: markedSectionY - SPACING.gap, animated: false });
+  }, [markedSectionY]);
+
+  return (
+    <Screen>
+      <ScreenHeader title={article.title} />
+      <ScrollBody scrollRef={scrollRef}>
+        <PageIntroduction
+          caption={learnText.readingTime(calculateReadingMinutes(article, formatter))}
+          headline={article.headline}
+          introduction={article.introduction}
+        />
+        {article.sections.map((section) => (
+          <Fragment key={section.heading}>
+            {topic && section.topics?.includes(topic) ? (
+              <MarkedSection
+                section={section}
+                onLayout={(event) => setMarkedSectionY(event.nativeEvent.layout.y)}
+              />
+            ) : (
+              <Prose section={section} />
+            )}
+            {section.example && <ExampleCard example={section.example} formatter={formatter} />}
+          </Fragment>
+        ))}
+        <RowGroup title={learnText.nextArticle}>
+          <ListRow
+            icon={nextArticle.icon}
+            title={nextArticle.title}
+            detail={nextArticle.headline}
+            onPress={() => onOpenArticle(nextArticle.id)}
+          />
+        </RowGroup>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  marked: {
+    padding: 10,
+    borderRadius: RADII.card,
+    borderWidth: 1.5,
+    borderColor: colors.accent,
+    backgroundColor: colors.accentTint,
+  },
+  markedLabel: { gap: 6, paddingHorizontal: 6, paddingTop: 6 },
+}));
