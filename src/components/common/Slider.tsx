@@ -9,7 +9,7 @@ import { MIN_TOUCH_SIZE, RADII } from '../../styles/tokens';
 import { playSelectionHaptic } from '../../utils/haptics';
 import { ProportionBar, type ProportionBarProps } from './ProportionBar';
 
-const THUMB_SIZE = 28;
+export const THUMB_SIZE = 28;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 type SliderProps = {
