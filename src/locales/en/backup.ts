@@ -1,0 +1,1 @@
+export const backupText = { title: 'Back up or import' };
