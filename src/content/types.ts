@@ -51,7 +51,7 @@ export type Article = {
 };
 
 export type RegionGuide = {
-  taxYearDetail: string;
+  introduction: string;
   sections: ProseSection[];
   educationSite: { name: string; url: string };
 };

@@ -27,7 +27,7 @@ export const learnText = {
       `${label}: ${start} at the start, ${middle} halfway and ${end} at the end`,
   },
   region: {
-    rowDetail: (taxYear: string) => `Tax and home loans, ${taxYear}`,
+    taxYear: (taxYear: string) => `Tax year ${taxYear}`,
     headline: 'Tax and home loans',
     simplifiedTitle: 'These rules are simplified',
     simplified:

@@ -4,7 +4,6 @@ import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { ScreenHeader } from '../../components/common/Header';
 import { Icon } from '../../components/common/Icon';
-import { ListRow, RowGroup } from '../../components/common/Rows';
 import { Screen, ScrollBody } from '../../components/common/Screen';
 import { PageIntroduction, Prose } from '../../components/reading/Prose';
 import type { HelpTopic } from '../../config/helpTopics';
@@ -16,6 +15,7 @@ import { learnText } from '../../locales/en/learn';
 import { createThemedStyles, layoutStyles } from '../../styles/theme';
 import { RADII, SPACING } from '../../styles/tokens';
 import { ExampleCard } from './ExampleCard';
+import { NextArticleLink } from './NextArticleLink';
 
 type MarkedSectionProps = { section: ProseSection; onLayout(event: LayoutChangeEvent): void };
 
@@ -38,14 +38,12 @@ type ArticlePageProps = {
   article: Article;
   /** The page marks the section for this topic, and opens scrolled to it. */
   topic?: HelpTopic;
-  onOpenArticle(articleId: string): void;
 };
 
-export function ArticlePage({ article, topic, onOpenArticle }: ArticlePageProps) {
+export function ArticlePage({ article, topic }: ArticlePageProps) {
   const formatter = useExampleFormatter();
   const scrollRef = useRef<ScrollView>(null);
   const [markedSectionY, setMarkedSectionY] = useState<number | null>(null);
-  const nextArticle = getNextArticle(article);
 
   // An effect and not the layout handler, which can run before the native scroll view has its content size.
   useEffect(() => {
@@ -75,14 +73,7 @@ export function ArticlePage({ article, topic, onOpenArticle }: ArticlePageProps)
             {section.example && <ExampleCard example={section.example} formatter={formatter} />}
           </Fragment>
         ))}
-        <RowGroup title={learnText.nextArticle}>
-          <ListRow
-            icon={nextArticle.icon}
-            title={nextArticle.title}
-            detail={nextArticle.headline}
-            onPress={() => onOpenArticle(nextArticle.id)}
-          />
-        </RowGroup>
+        <NextArticleLink article={getNextArticle(article)} />
       </ScrollBody>
     </Screen>
   );
