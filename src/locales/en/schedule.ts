@@ -15,5 +15,26 @@ export const scheduleText = {
     netWorth: 'Net worth',
   },
   total: 'Total',
+  year: 'Year',
+  strategyLabel: 'Strategy',
+  viewLabel: 'Columns',
+  views: { payments: 'Money', costs: 'Costs', balances: 'Balances', other: 'Other' },
+  moneyInCaption: (horizon: string) => `Money in over ${horizon}, as paid`,
+  sameMoney: 'The same for every strategy, month by month. Only where it goes differs.',
+  paidCaption: (currency: string) => `${currency}, as paid.`,
+  balanceCaption: (currency: string, isTodaysMoney: boolean) =>
+    `${currency} at the end of each period${isTodaysMoney ? ', in today’s money' : ''}.`,
+  hint: 'Tap a year for its months, and a month for every figure.',
+  totalsTitle: (horizon: string) => `Totals over ${horizon}`,
+  groups: {
+    sources: 'Money coming in',
+    uses: 'Where it goes',
+    costs: 'Costs along the way',
+    balances: (month: string, isTodaysMoney: boolean) =>
+      `At the end of ${month}${isTodaysMoney ? ', in today’s money' : ''}`,
+  },
+  costsNote:
+    'Interest is paid out of the repayments, and tax on income out of that income. The portfolio is shown after the tax on gains that a sale would bring.',
+  flowsStayAsPaid: 'Balances are in today’s money. Payments and costs stay as paid.',
   period: (firstMonth: string, lastMonth: string) => `${firstMonth} to ${lastMonth}`,
 };

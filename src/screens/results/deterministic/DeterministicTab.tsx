@@ -1,15 +1,13 @@
 import { memo, useMemo } from 'react';
 
-import { AppText } from '../../../components/common/AppText';
-import { Card } from '../../../components/common/Card';
 import { PanelSection, ResultBody } from '../../../components/results/ResultLayout';
-import { TodaysMoneySwitch } from '../../../components/results/TodaysMoneySwitch';
 import { resultsText as text } from '../../../locales/en/results';
 import { createHeadlineText } from '../../../reports/headlineText';
 import { calculateSavingsBaseline, createStrategyNotes } from '../../../reports/strategyNotes';
 import { createStrategyRows } from '../../../reports/strategyRows';
 import { RerunPrompt } from '../RerunPrompt';
 import { StrategyHeadline } from '../StrategyHeadline';
+import { TodaysMoneyCard } from '../TodaysMoneyCard';
 import { type RunProps, type RunReport, useRunReport } from '../useRunReport';
 import { BasisCard } from './BasisCard';
 import { BreakEvenCard } from './BreakEvenCard';
@@ -67,14 +65,7 @@ const FigureCards = memo(function FigureCards({ detail, run, report }: SectionPr
   const baseline = useMemo(() => calculateSavingsBaseline(run.inputs), [run.inputs]);
   return (
     <>
-      <Card style={{ paddingVertical: 10, gap: 4 }}>
-        <TodaysMoneySwitch inflationPct={inputs.inflationPct} />
-        {moneyBasis.isTodaysMoney && (
-          <AppText variant="caption" color="textSecondary">
-            {text.totalsStayAsPaid}
-          </AppText>
-        )}
-      </Card>
+      <TodaysMoneyCard inflationPct={inputs.inflationPct} note={text.totalsStayAsPaid} />
       {createStrategyRows(results, inputs, moneyBasis, formatter).map((row, index) => (
         <StrategyCard
           key={row.debtSplitPct}

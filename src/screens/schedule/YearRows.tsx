@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../components/common/Icon';
+import { type TableColumn, TableRow } from '../../components/common/Table';
+import { Touchable } from '../../components/common/Touchable';
+import { commonText } from '../../locales/en/common';
+import type { ScheduleRow } from '../../reports/scheduleRows';
+
+type YearRowsProps = {
+  row: ScheduleRow;
+  createMonthlyRows(yearlyRow: ScheduleRow): ScheduleRow[];
+  tableColumns: TableColumn[];
+  formatFigures(row: ScheduleRow): string[];
+  isStale: boolean;
+  onSelectMonth(row: ScheduleRow): void;
+};
+
+const CHEVRON_SIZE = 12;
+
+/** '2027' for twelve months that end in December, and otherwise '2027–28'. */
+function formatYears({ yearMonth }: ScheduleRow): string {
+  const endYear = yearMonth.slice(0, 4);
+  return yearMonth.endsWith('-12') ? endYear : `${Number(endYear) - 1}–${endYear.slice(2)}`;
+}
+
+/** One year, which opens to its months. They are computed only while it is open. */
+export function YearRows({ row, tableColumns, formatFigures, isStale, ...props }: YearRowsProps) {
+  const [isOpen, setIsOpen] = useState(false);
+
+  /** The cell shows a short period, so the control's label gives the whole one. */
+  function renderRow(periodRow: ScheduleRow, isYear: boolean) {
+    const figures = formatFigures(periodRow);
+    const spokenFigures = figures.map((figure, index) => `${tableColumns[index + 1].title} ${figure}`);
+    const monthName = commonText.monthNames[Number(periodRow.yearMonth.slice(5)) - 1];
+    const chevron = (
+      <Icon name={isOpen ? 'chevron-down' : 'chevron-forward'} size={CHEVRON_SIZE} color="accentText" />
+    );
+    return (
+      <Touchable
+        key={periodRow.label}
+        label={[periodRow.label, ...spokenFigures].join(', ')}
+        aria-expanded={isYear ? isOpen : undefined}
+        onPress={() => (isYear ? setIsOpen(!isOpen) : props.onSelectMonth(periodRow))}
+        style={styles.row}
+      >
+        <View aria-hidden>
+          <TableRow
+            columns={tableColumns}
+            cells={[isYear ? formatYears(periodRow) : monthName, ...figures]}
+            leading={isYear ? chevron : <View style={styles.indent} />}
+            isHighlighted={isYear && isOpen}
+            isStale={isStale}
+          />
+        </View>
+      </Touchable>
+    );
+  }
+
+  return (
+    <View>
+      {renderRow(row, true)}
+      {isOpen && props.createMonthlyRows(row).map((monthlyRow) => renderRow(monthlyRow, false))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { justifyContent: 'center' }, indent: { width: CHEVRON_SIZE } });
