@@ -111,10 +111,10 @@ export function subtractSeries(minuends: number[], subtrahends: number[]): numbe
   return minuends.map((minuend, index) => minuend - subtrahends[index]);
 }
 
-/** 'A $400,000 loan at 6% has 25 years to run' */
+/** 'A loan of $400,000 at 6% has 25 years to run' */
 export function describeLoan({ loan }: ScenarioInputs, { formatMoney, formatPercent }: Formatter): string {
   const termYears = loan.termMonths / MONTHS_PER_YEAR;
-  return `A ${formatMoney(loan.balance)} loan at ${formatPercent(loan.annualRatePct)} has ${termYears} years to run`;
+  return `A loan of ${formatMoney(loan.balance)} at ${formatPercent(loan.annualRatePct)} has ${termYears} years to run`;
 }
 
 /** `describeLoan` of `BORROWER_INPUTS`, followed by its surplus. */

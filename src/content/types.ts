@@ -29,7 +29,7 @@ export type WorkedExample<FigureKey extends string = string, LineKey extends str
   chartCaption: string;
   lines: Record<LineKey, ExampleLine>;
   figures: Record<FigureKey, { label: string; unit: FigureUnit }>;
-  /** Contains no computed figure. articleClaims.test.ts checks each direction that it states. */
+  /** Contains no computed figure. exampleClaims.test.ts checks each direction that it states. */
   conclusion: string;
   calculate(options: RunOptions): Promise<ExampleResult<NoInfer<FigureKey>, NoInfer<LineKey>>>;
 };

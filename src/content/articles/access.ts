@@ -29,7 +29,7 @@ const example = defineExample({
     offsetNetWorth: { label: 'Net worth then, offset', unit: 'money' },
   },
   conclusion:
-    'The loan and the offset give exactly the same net worth, yet only the offset leaves money to hand. The investments show the most, but only because this example never has a bad year.',
+    'The loan and the offset give exactly the same net worth, yet only the offset leaves money to hand. The investments show the most, but this example never has a bad year.',
   async calculate() {
     const loan = projectDebtFirst(BORROWER_INPUTS).series;
     const offset = projectDebtFirst(BORROWER_INPUTS, { loan: { extraPaymentTarget: 'offset' } }).series;

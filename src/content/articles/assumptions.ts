@@ -83,7 +83,7 @@ export const assumptionsArticle: Article = {
       heading: 'The horizon',
       topics: ['horizon'],
       paragraphs: [
-        'Enter how many years to model, from 1 to 50. The strategies are compared at that point. The end of the loan or a planned retirement makes a natural choice. Any debt still owing is subtracted, so a short horizon is still a fair comparison. A longer one gives small differences more time to grow.',
+        'Enter how many years to compare over, from 1 to 50. It starts as the time left on your loan; a planned retirement is another natural choice. Any debt still owing is subtracted, so a short horizon is still a fair comparison. A longer one gives small differences more time to grow.',
       ],
     },
     {

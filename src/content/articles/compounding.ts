@@ -28,7 +28,7 @@ const example = defineExample({
     contributions: { ...LINE_STYLES.baseline, label: 'Paid in' },
   },
   figures: {
-    annualGrowthPct: { label: '7% compounded monthly, over a year', unit: 'percent' },
+    annualGrowthPct: { label: 'One year’s growth at 7%', unit: 'percent' },
     contributions: { label: 'Paid in', unit: 'money' },
     noFeeValue: { label: 'Final value, no fee', unit: 'money' },
     withFeeValue: { label: 'Final value, 1% yearly fee', unit: 'money' },

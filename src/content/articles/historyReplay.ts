@@ -59,7 +59,7 @@ export const historyReplayArticle: Article = {
   id: 'market-history',
   icon: 'time-outline',
   title: 'Market history',
-  headline: 'What if you had started in 1929?',
+  headline: 'The same plan, from every start since 1871',
   introduction:
     'Simulated markets are tidy. The real one has had crashes, wars, booms and lost decades, in an order no formula would produce. History replay runs your scenario through what actually happened.',
   sections: [

@@ -26,7 +26,7 @@ const example = defineExample({
     realLastRepayment: { label: 'The last one, in today’s money', unit: 'money' },
   },
   conclusion:
-    'The final value buys a little over half of what it seems to. The repayment shrinks in the same proportion: the number never changes, but it takes less from you each year.',
+    'The final value buys a little over half of what it seems to. The repayment shrinks in the same proportion: the number never changes, but it is worth less each year.',
   async calculate() {
     const { series, endPortfolio, monthlyRepayment } = projectInvestFirst(BORROWER_INPUTS);
     const real = series.portfolio.map((amount, monthIndex) =>

@@ -35,7 +35,7 @@ const example = defineExample({
     investFirst: createStrategyLine(INVEST_FIRST_SPLIT_PCT),
   },
   figures: {
-    debtFirstMonthCount: { label: 'Debt-free after, paying debt first', unit: 'months' },
+    debtFirstMonthCount: { label: 'Loan lasts, pay debt first', unit: 'months' },
     debtFirstNetWorth: { label: 'Final net worth, pay debt first', unit: 'money' },
     hybridNetWorth: { label: 'Final net worth, hybrid', unit: 'money' },
     investFirstNetWorth: { label: 'Final net worth, invest first', unit: 'money' },
@@ -70,7 +70,7 @@ export const strategiesArticle: Article = {
   id: 'strategies',
   icon: 'git-branch-outline',
   title: 'The three strategies',
-  headline: 'Same money, three different paths',
+  headline: 'Same money, three paths',
   introduction:
     'Spare money can cancel interest on a loan, or it can buy investments. The first saves an amount you can work out in advance. The second may earn more, or less. Sparepath follows both paths, month by month, and shows where each one ends.',
   sections: [
@@ -78,7 +78,7 @@ export const strategiesArticle: Article = {
       heading: 'What each strategy does',
       topics: ['strategies'],
       paragraphs: [
-        'Every strategy makes the required repayment and spends the same total each month. Only the spare cash moves. Once the loan is gone, the old repayment and the spare cash are both invested, so clearing a loan early leaves years to catch up. Switch on the strategies you want to see; at least one stays on.',
+        'Every strategy makes the required repayment and spends the same total each month. Once the loan is gone, the old repayment and the spare cash are both invested, so clearing a loan early leaves years to catch up. Until then, they differ only in where the spare cash goes. Switch on the ones you want to see:',
       ],
       points: [
         'Pay debt first sends all spare cash to the loan.',

@@ -22,7 +22,7 @@ const example = defineExample({
     shelteredValue: { label: 'Tax-advantaged account', unit: 'money' },
     taxableValue: { label: 'Taxable account', unit: 'money' },
     taxPaid: { label: 'Tax paid', unit: 'money' },
-    lostGrowth: { label: 'Growth that tax would have earned', unit: 'money' },
+    lostGrowth: { label: 'Growth lost as well', unit: 'money' },
   },
   conclusion:
     'The gap between the accounts is larger than the tax paid. The rest is growth that never happened.',

@@ -1,6 +1,6 @@
 export const learnText = {
   title: 'Learn',
-  subtitle: 'The ideas behind the numbers, in plain words.',
+  subtitle: 'The ideas behind the numbers',
   startHere: 'Start here',
   yourRegion: 'Your region',
   otherRegions: 'Other regions',
@@ -20,21 +20,21 @@ export const learnText = {
     pendingFigure: '–',
     failed: 'Couldn’t work out this example.',
     years: (count: string) => `${count} years`,
-    yearTick: (year: number) => `${year} yr`,
+    timeAxis: 'Years',
     chartSummary: (caption: string, years: number, lines: string[]) =>
       `Chart: ${caption}, over ${years} years. ${lines.join('. ')}.`,
     lineSummary: (label: string, start: string, middle: string, end: string) =>
       `${label}: ${start} at the start, ${middle} halfway and ${end} at the end`,
   },
   region: {
-    taxYear: (taxYear: string) => `Tax year ${taxYear}`,
+    taxYear: (taxYear: string) => `Tax year: ${taxYear}`,
     headline: 'Tax and home loans',
     simplifiedTitle: 'These rules are simplified',
     simplified:
       'They describe an ordinary resident, and no tax professional has reviewed them. Rules change, and this is not tax advice.',
     bandsTitle: 'Tax bands',
     bandRates: (dividendRate: string, gainsRate: string) => `Dividends ${dividendRate}, gains ${gainsRate}`,
-    omissionsTitle: 'What the settings leave out',
+    omissionsTitle: 'Limits of the tax settings',
     educationTitle: 'Official guidance',
     educationDetail: 'Opens in your browser',
     openFailed: 'Couldn’t open the browser. Try again.',

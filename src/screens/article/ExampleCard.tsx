@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ChartLegend } from '../../components/charts/ChartLegend';
 import { AppText, FigureText } from '../../components/common/AppText';
@@ -17,6 +17,23 @@ import { formatFigure } from './formatFigure';
 
 const text = learnText.example;
 
+/** Above this font scale, a figure goes under its label. */
+const MAX_INLINE_FONT_SCALE = 1.2;
+
+function FigureRow({ label, value }: { label: string; value: string }) {
+  const isInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
+  return (
+    <View accessible style={[styles.figureRow, isInline && layoutStyles.row]}>
+      <AppText variant="label" color="textSecondary" style={isInline && layoutStyles.fill}>
+        {label}
+      </AppText>
+      <FigureText variant="tabularStrong" style={isInline && styles.inlineFigure}>
+        {value}
+      </FigureText>
+    </View>
+  );
+}
+
 /** Calculates `example` on mount. Its height is the same before and after, so a scroll position stays valid. */
 export function ExampleCard({ example, formatter }: { example: WorkedExample; formatter: Formatter }) {
   const { colors } = useTheme();
@@ -27,27 +44,29 @@ export function ExampleCard({ example, formatter }: { example: WorkedExample; fo
       <AppText variant="label" color="textSecondary">
         {example.describeInputs(formatter)}
       </AppText>
-      <View style={styles.chartArea}>
-        {result && <ExampleChart example={example} result={result} formatter={formatter} />}
-        {status === 'running' && <ActivityIndicator color={colors.accent} aria-label={text.calculating} />}
-        {status === 'failed' && (
-          <Notice action={{ label: commonText.retry, onPress: restartRun }}>{text.failed}</Notice>
-        )}
+      <View>
+        <AppText variant="labelStrong">{example.chartCaption}</AppText>
+        <View style={styles.chartArea}>
+          {result && <ExampleChart example={example} result={result} formatter={formatter} />}
+          {status === 'running' && <ActivityIndicator color={colors.accent} aria-label={text.calculating} />}
+          {status === 'failed' && (
+            <Notice action={{ label: commonText.retry, onPress: restartRun }}>{text.failed}</Notice>
+          )}
+        </View>
+        <AppText variant="caption" color="textSecondary" align="center" aria-hidden>
+          {text.timeAxis}
+        </AppText>
       </View>
       <ChartLegend
         items={Object.values(example.lines).map(({ label, color, shape }) => ({ label, color, shape }))}
-        caption={example.chartCaption}
       />
       <DividedList>
         {Object.entries(example.figures).map(([key, { label, unit }]) => (
-          <View key={key} accessible style={[layoutStyles.row, styles.figureRow]}>
-            <AppText variant="label" color="textSecondary" style={layoutStyles.fill}>
-              {label}
-            </AppText>
-            <FigureText variant="tabularStrong" align="right" style={styles.figure}>
-              {result ? formatFigure(result.figures[key], unit, formatter) : text.pendingFigure}
-            </FigureText>
-          </View>
+          <FigureRow
+            key={key}
+            label={label}
+            value={result ? formatFigure(result.figures[key], unit, formatter) : text.pendingFigure}
+          />
         ))}
       </DividedList>
       <AppText>{example.conclusion}</AppText>
@@ -61,6 +80,6 @@ export function ExampleCard({ example, formatter }: { example: WorkedExample; fo
 const styles = StyleSheet.create({
   chartArea: { minHeight: EXAMPLE_CHART_HEIGHT, justifyContent: 'center' },
   figureRow: { paddingVertical: 9 },
-  // A fixed share of the row, so that the label wraps identically before and after the figure arrives.
-  figure: { width: '34%', minWidth: 112 },
+  // A fixed width, so that the label wraps identically before and after the figure arrives.
+  inlineFigure: { width: 116, textAlign: 'right' },
 });

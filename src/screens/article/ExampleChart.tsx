@@ -40,7 +40,7 @@ export function ExampleChart({ example, result, formatter }: ExampleChartProps) 
   });
   const xTicks = range(0, EXAMPLE_HORIZON_YEARS + 1, TICK_INTERVAL_YEARS).map((year) => ({
     index: year * pointsPerYear,
-    label: year === 0 ? commonText.chartStart : text.yearTick(year),
+    label: String(year),
   }));
   const getReadout = (index: number) => ({
     title: index === 0 ? commonText.chartStart : formatDuration((index * MONTHS_PER_YEAR) / pointsPerYear),

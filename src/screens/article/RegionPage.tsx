@@ -1,6 +1,7 @@
+import { AppText } from '../../components/common/AppText';
+import { Card } from '../../components/common/Card';
 import { ScreenHeader } from '../../components/common/Header';
 import { Icon } from '../../components/common/Icon';
-import { Notice } from '../../components/common/Notice';
 import { ListRow, RowGroup } from '../../components/common/Rows';
 import { Screen, ScrollBody } from '../../components/common/Screen';
 import { PageIntroduction, Prose } from '../../components/reading/Prose';
@@ -38,9 +39,14 @@ export function RegionPage({ region }: { region: TaxRegion }) {
           headline={text.headline}
           introduction={introduction}
         />
-        <Notice icon="information-circle-outline" title={text.simplifiedTitle} isEmphasized>
-          {text.simplified}
-        </Notice>
+        <Card
+          title={text.simplifiedTitle}
+          accessory={<Icon name="information-circle-outline" color="accentText" />}
+        >
+          <AppText variant="label" color="textSecondary">
+            {text.simplified}
+          </AppText>
+        </Card>
         {sections.map((section) => (
           <Prose key={section.heading} section={section} />
         ))}

@@ -7,6 +7,7 @@ import type { Article } from '../../content/types';
 import { learnText } from '../../locales/en/learn';
 import { createThemedStyles, layoutStyles } from '../../styles/theme';
 import { RADII, SPACING } from '../../styles/tokens';
+import { ThreePathsDrawing } from './ThreePathsDrawing';
 
 type FeaturedCardProps = { article: Article; readingMinutes: number; onPress(): void };
 
@@ -20,41 +21,42 @@ export function FeaturedCard({ article, readingMinutes, onPress }: FeaturedCardP
       onPress={() => onPress()}
       style={styles.card}
     >
-      <View style={styles.watermark}>
-        <Icon name={article.icon} size={132} color="onAccent" />
+      <View style={styles.textColumn}>
+        {' '}
+        <View style={styles.badge}>
+          <AppText variant="captionStrong" color="accentText">
+            {learnText.startHere}
+          </AppText>
+        </View>
+        <View style={styles.titleBlock}>
+          <AppText variant="title" color="onAccent">
+            {article.title}
+          </AppText>
+          <AppText variant="label" color="onAccent">
+            {article.headline}
+          </AppText>
+        </View>
+        <View style={layoutStyles.row}>
+          <AppText variant="labelStrong" color="onAccent" style={layoutStyles.shrink}>
+            {readingTime}
+          </AppText>
+          <Icon name="arrow-forward" size={16} color="onAccent" />
+        </View>
       </View>
-      <View style={styles.badge}>
-        <AppText variant="captionStrong" color="accentText">
-          {learnText.startHere}
-        </AppText>
-      </View>
-      <View style={styles.titleBlock}>
-        <AppText variant="title" color="onAccent">
-          {article.title}
-        </AppText>
-        <AppText variant="label" color="onAccent">
-          {article.headline}
-        </AppText>
-      </View>
-      <View style={layoutStyles.row}>
-        <AppText variant="labelStrong" color="onAccent" style={layoutStyles.shrink}>
-          {readingTime}
-        </AppText>
-        <Icon name="arrow-forward" size={16} color="onAccent" />
-      </View>
+      <ThreePathsDrawing />
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: {
-    gap: 10,
+    flexDirection: 'row',
+    alignItems: 'center',
     padding: SPACING.cardPadding,
     borderRadius: RADII.card,
-    overflow: 'hidden',
     backgroundColor: colors.accentFill,
   },
-  watermark: { position: 'absolute', right: -6, top: 0, bottom: 0, justifyContent: 'center', opacity: 0.14 },
+  textColumn: { flex: 1, gap: 10 },
   badge: {
     alignSelf: 'flex-start',
     paddingHorizontal: 10,
