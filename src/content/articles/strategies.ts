@@ -35,7 +35,7 @@ const example = defineExample({
     investFirst: createStrategyLine(INVEST_FIRST_SPLIT_PCT),
   },
   figures: {
-    debtFirstMonthCount: { label: 'Loan lasts, pay debt first', unit: 'months' },
+    debtFirstMonthCount: { label: 'Time in debt, pay debt first', unit: 'months' },
     debtFirstNetWorth: { label: 'Final net worth, pay debt first', unit: 'money' },
     hybridNetWorth: { label: 'Final net worth, hybrid', unit: 'money' },
     investFirstNetWorth: { label: 'Final net worth, invest first', unit: 'money' },

@@ -78,7 +78,7 @@ export function ExampleCard({ example, formatter }: { example: WorkedExample; fo
 }
 
 const styles = StyleSheet.create({
-  chartArea: { minHeight: EXAMPLE_CHART_HEIGHT, justifyContent: 'center' },
+  chartArea: { marginTop: 4, minHeight: EXAMPLE_CHART_HEIGHT, justifyContent: 'center' },
   figureRow: { paddingVertical: 9 },
   // A fixed width, so that the label wraps identically before and after the figure arrives.
   inlineFigure: { width: 116, textAlign: 'right' },

@@ -22,7 +22,6 @@ export function FeaturedCard({ article, readingMinutes, onPress }: FeaturedCardP
       style={styles.card}
     >
       <View style={styles.textColumn}>
-        {' '}
         <View style={styles.badge}>
           <AppText variant="captionStrong" color="accentText">
             {learnText.startHere}
