@@ -32,7 +32,7 @@ const CASES = [
   { name: 'family-home', content: familyHome, maxPageCount: 3 },
   {
     name: 'uncertainty',
-    content: familyHome,
+    content: createContent({ horizonYears: 30 }),
     options: { simulationCount: 500, isTodaysMoney: true },
     maxPageCount: 3,
   },

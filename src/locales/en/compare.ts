@@ -48,6 +48,7 @@ export const compareText = {
     horizons: (month: string) => `They end at different times. ${month} is the last month that both cover.`,
     starts: (month: string) =>
       `They start at different times. The chart begins in ${month}, once both have started.`,
+    debts: 'They start with different debts, and net worth leaves out whatever each loan paid for.',
     sharedStrategies: 'Only the strategies that are on in both scenarios are shown.',
     noSharedStrategy: (first: string, second: string) =>
       `No strategy is on in both. The first scenario shows ${first}, and the second ${second}.`,
@@ -65,7 +66,7 @@ export const compareText = {
     moneyIn: 'Money put in',
     gainsAfterTax: 'Investment gains after tax',
     footnote:
-      'Money put in is the opening offset, repayments, spare cash and lump sums. It, interest and gains are totals as paid, to each scenario’s end.',
+      'Money put in is the opening offset plus repayments, spare cash and lump sums. Totals are as paid, up to each scenario’s end.',
   },
   inputs: {
     title: 'Inputs that differ',

@@ -59,7 +59,7 @@ export const pdfText = {
   },
   uncertainty: {
     title: 'When returns vary',
-    chartCaption: 'Net worth. Lines: middle result. Bands: 10th to 90th percentile.',
+    chartCaption: 'Lines: middle. Bands: 10th to 90th.',
   },
   assumptions: {
     title: 'Inputs and assumptions',

@@ -2,6 +2,7 @@ import { calculateProjection, MONTHS_PER_YEAR } from '../../engine';
 import { type ChunkedTask, runInChunks } from '../../engine/chunkedRunner';
 import type { TextFile } from '../../services/files/types';
 import { createSafeFileName } from '../../utils/fileNames';
+import { generateAssumptionSections } from '../chunkedAssumptions';
 import type { ExportSource } from '../exportSource';
 import { type CsvCell, serializeRows } from './csvLines';
 import {
@@ -16,17 +17,26 @@ import {
 /** Without it, Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
+const ROWS_PER_STEP = 50;
+
 function* generateCsvText(source: ExportSource): ChunkedTask<string> {
-  const { inputs, results, formatter } = source;
+  const { content, inputs, results, formatter } = source;
   const parts = [BYTE_ORDER_MARK];
   const appendRows = (rows: CsvCell[][]) => parts.push(serializeRows(rows, formatter.decimalSeparator));
 
-  for (const createRows of [createTitleRows, createHeadlineRows, createAssumptionRows, createSummaryRows]) {
-    appendRows(createRows(source));
+  const assumptionSections = yield* generateAssumptionSections(source, formatter);
+  const leadingRows = [
+    ...createTitleRows(source),
+    ...createHeadlineRows(source),
+    ...createAssumptionRows(assumptionSections, content.currency),
+    ...createSummaryRows(source),
+    ...MONTHLY_HEADER_ROWS,
+  ];
+  for (let rowIndex = 0; rowIndex < leadingRows.length; rowIndex += ROWS_PER_STEP) {
     yield 0;
+    appendRows(leadingRows.slice(rowIndex, rowIndex + ROWS_PER_STEP));
   }
 
-  appendRows(MONTHLY_HEADER_ROWS);
   for (const [resultIndex, { debtSplitPct }] of results.entries()) {
     // A stored result has no monthly flows, so they are recomputed from its inputs.
     const projection = calculateProjection(inputs, debtSplitPct);

@@ -5,7 +5,7 @@ import { csvText as text } from '../../locales/en/export';
 import { strategyRowText } from '../../locales/en/resultsReport';
 import { getStrategyName } from '../../locales/en/strategies';
 import { getCalendarDate } from '../../utils/dates';
-import { type AssumptionRow, createAssumptionSections } from '../assumptionRows';
+import type { AssumptionRow, AssumptionSection } from '../assumptionRows';
 import { createCurrentLawText } from '../currentLawText';
 import type { ExportSource } from '../exportSource';
 import { createHeadlineText, type HeadlineText } from '../headlineText';
@@ -34,9 +34,9 @@ function createValueCells({ value, unit, text: displayText }: AssumptionRow, cur
     : [Number(value.toFixed(MAX_RATE_FRACTION_DIGITS)), text.units[unit], displayText];
 }
 
-export function createAssumptionRows({ content, inputs, formatter }: ExportSource): CsvCell[][] {
-  const rows = createAssumptionSections(content, inputs, formatter).flatMap((section) =>
-    section.rows.map((row) => [section.title, row.label, ...createValueCells(row, content.currency)]),
+export function createAssumptionRows(sections: AssumptionSection[], currency: string): CsvCell[][] {
+  const rows = sections.flatMap((section) =>
+    section.rows.map((row) => [section.title, row.label, ...createValueCells(row, currency)]),
   );
   return [[], [text.assumptions], text.assumptionColumns, ...rows];
 }

@@ -1,7 +1,7 @@
 import { range, sum } from 'd3-array';
 
 import { pdfText } from '../../locales/en/export';
-import { type AssumptionRow, type AssumptionSection, createAssumptionSections } from '../assumptionRows';
+import type { AssumptionRow, AssumptionSection } from '../assumptionRows';
 import { COLUMN_GAP, createSection, type ReportContext } from './blocks';
 import { markup } from './markup';
 import type { Block, Section } from './pagination';
@@ -9,8 +9,10 @@ import { estimateTextHeight, estimateTextWidth, TEXT_STYLES } from './typography
 
 const MAX_LUMP_SUM_COUNT = 24;
 const GROUP_TITLE_WIDTH = 48;
+const RULE_LABEL_WIDTH = 76;
 export const ENTRY_PADDING = 2;
 export const GROUP_MARGIN = 5;
+export const PROSE_MARGIN = 3;
 
 /** A label and its value on one line, or on two when they do not fit. Prose always goes under its label. */
 function createEntry({ label, text, isProse }: Omit<AssumptionRow, 'key'>, width: number): Block {
@@ -20,7 +22,7 @@ function createEntry({ label, text, isProse }: Omit<AssumptionRow, 'key'>, width
     : estimateTextHeight(label, 'small', width) + estimateTextHeight(text, 'small', width);
   return {
     content: markup`<div class="entry small ${isProse ? 'prose' : ''}"><span>${label}</span><span>${text}</span></div>`,
-    height: textHeight + 2 * ENTRY_PADDING,
+    height: textHeight + 2 * ENTRY_PADDING + (isProse ? PROSE_MARGIN : 0),
   };
 }
 
@@ -52,6 +54,17 @@ function createGroup({ title, rows }: AssumptionSection, bodyWidth: number): Blo
   }));
 }
 
+function createRule({ label, text }: AssumptionRow, bodyWidth: number): Block {
+  const labelHeight = estimateTextHeight(label, 'small', RULE_LABEL_WIDTH);
+  const textHeight = estimateTextHeight(text, 'small', bodyWidth - RULE_LABEL_WIDTH - COLUMN_GAP);
+  return {
+    content: markup`<div class="columns small" style="padding-top:${PROSE_MARGIN}pt">
+      <b style="flex:0 0 ${RULE_LABEL_WIDTH}pt">${label}</b><p class="muted">${text}</p>
+    </div>`,
+    height: Math.max(labelHeight, textHeight) + PROSE_MARGIN,
+  };
+}
+
 /** The earliest lump sums, then a row that accounts for the rest. */
 function summarizeLumpSums(rows: AssumptionRow[], { inputs, formatter }: ReportContext): AssumptionRow[] {
   if (rows.length <= MAX_LUMP_SUM_COUNT) return rows;
@@ -69,9 +82,11 @@ function summarizeLumpSums(rows: AssumptionRow[], { inputs, formatter }: ReportC
 }
 
 /** The inputs, and the model's fixed rules as a section of their own. */
-export function createAssumptionReportSections(context: ReportContext): Section[] {
-  const { content, inputs, formatter, bodyWidth } = context;
-  const groups = createAssumptionSections(content, inputs, formatter);
+export function createAssumptionReportSections(
+  context: ReportContext,
+  groups: AssumptionSection[],
+): Section[] {
+  const { bodyWidth } = context;
   const inputBlocks = groups
     .filter(({ key }) => key !== 'model')
     .map((group) =>
@@ -80,6 +95,11 @@ export function createAssumptionReportSections(context: ReportContext): Section[
     .flatMap((group) => createGroup(group, bodyWidth));
   const ruleSections = groups
     .filter(({ key }) => key === 'model')
-    .map(({ title, rows }) => createSection(title, createEntryPairs(rows, bodyWidth)));
+    .map(({ title, rows }) =>
+      createSection(
+        title,
+        rows.map((row) => createRule(row, bodyWidth)),
+      ),
+    );
   return [createSection(pdfText.assumptions.title, inputBlocks), ...ruleSections];
 }

@@ -1,6 +1,7 @@
 import { type ChunkedTask, runInChunks } from '../../engine/chunkedRunner';
 import type { PdfDocument } from '../../services/files/types';
 import { createSafeFileName } from '../../utils/fileNames';
+import { generateAssumptionSections } from '../chunkedAssumptions';
 import type { ExportSource } from '../exportSource';
 import { createMoneyBasis } from '../moneyBasis';
 import { createAssumptionReportSections } from './assumptionSections';
@@ -29,6 +30,7 @@ function createReportContext(source: ExportSource, paper: Paper): ReportContext 
 function* generateHtml(source: ExportSource, paper: Paper): ChunkedTask<string> {
   const context = createReportContext(source, paper);
   const { results, simulation } = context;
+  const assumptionSections = yield* generateAssumptionSections(source, source.formatter);
   const steps = [
     () => createTitleSection(context),
     () => createHeadlineSection(context),
@@ -36,7 +38,7 @@ function* generateHtml(source: ExportSource, paper: Paper): ChunkedTask<string> 
     () => createChartSection(context, 'balances'),
     () => createChartSection(context, results.length > 1 ? 'difference' : 'netWorth'),
     () => (simulation ? createUncertaintySection(context, simulation) : []),
-    () => createAssumptionReportSections(context),
+    () => createAssumptionReportSections(context, assumptionSections),
   ];
 
   let sections: Section[] = [];

@@ -21,7 +21,8 @@ export function renderDocument(pages: Block[][][], { content, runAt }: ExportSou
   const renderPage = (parts: Block[][], pageIndex: number) => markup`<div class="page">
     <header>
       ${MARK}<b class="heading">${commonText.appName}</b>
-      <p class="small muted"><bdi>${pageIndex === 0 ? pdfText.kind : content.name}</bdi> · ${pdfText.runDate(formatInstantDate(runAt))}</p>
+      <p class="small" dir="auto">${pageIndex === 0 ? pdfText.kind : content.name}</p>
+      <span class="small muted">${pdfText.runDate(formatInstantDate(runAt))}</span>
     </header>
     <main>${parts.map((blocks) => markup`<section>${blocks.map((block) => block.content)}</section>`)}</main>
     <footer><p class="muted">${disclaimerText.full}</p><b>${pdfText.pageNumber(pageIndex + 1, pages.length)}</b></footer>

@@ -1,5 +1,5 @@
 import { LIGHT_COLORS as colors } from '../../styles/tokens';
-import { ENTRY_PADDING, GROUP_MARGIN } from './assumptionSections';
+import { ENTRY_PADDING, GROUP_MARGIN, PROSE_MARGIN } from './assumptionSections';
 import { COLUMN_GAP, NOTE_MARGIN, ROW_HEIGHTS } from './blocks';
 import { SECTION_GAP } from './pagination';
 import { getBodySize, PAGE_MARGINS, type Paper } from './paper';
@@ -35,7 +35,8 @@ ${textRules.join('\n')}
 header, main, footer { position: absolute; left: ${side}pt; width: ${body.width}pt; }
 header { top: 32pt; height: 28pt; display: flex; align-items: center; gap: 7pt; padding-bottom: 8pt; border-bottom: 0.5pt solid ${colors.border}; }
 header svg { flex: none; width: 19pt; height: 19pt; }
-header p { flex: 1; min-width: 0; padding-left: 16pt; text-align: right; white-space: nowrap; overflow: hidden; text-overflow: ellipsis; }
+header span { flex: none; }
+header p { flex: 1; min-width: 0; margin-left: 16pt; text-align: right; white-space: nowrap; overflow: hidden; text-overflow: ellipsis; }
 main { top: ${top}pt; height: ${body.height}pt; }
 footer { top: ${top + body.height + 8}pt; display: flex; gap: 24pt; padding-top: 6pt; border-top: 0.5pt solid ${colors.border}; font-size: 7pt; line-height: 9pt; }
 footer b { flex: none; }
@@ -50,17 +51,19 @@ section + section { margin-top: ${SECTION_GAP}pt; }
 
 .row { display: flex; align-items: center; white-space: nowrap; font-variant-numeric: tabular-nums; }
 .row > div { flex: 1; min-width: 0; text-align: right; }
-.row > div:first-child { text-align: left; }
+.row > div:first-child { flex: 0 0 68pt; text-align: left; }
 .regular { height: ${ROW_HEIGHTS.regular}pt; font-size: 8.5pt; border-bottom: 0.5pt solid ${colors.divider}; }
 .dense { height: ${ROW_HEIGHTS.dense}pt; font-size: 7.5pt; }
 .titles { color: ${colors.textSecondary}; font-size: 7.5pt; border-bottom: 0.5pt solid ${colors.border}; }
 .strategies > div:nth-child(5) { font-weight: 600; }
 .strategies.titles > div { font-weight: 400; }
-.strategies > div:nth-child(6) { flex: 1.6; }
+.strategies > div:nth-child(2) { flex: 0 0 62pt; }
+.strategies > div:nth-child(6) { flex: 1.5; }
 .yearly { padding: 0 3pt; }
 .yearly > div:first-child { flex: 0 0 40pt; }
 .yearly.dense:not(.titles) > div:nth-child(3n + 4) { font-weight: 600; }
 .groups { border: none; font-weight: 600; }
+.groups > div + div { margin-left: 18pt; padding-bottom: 2pt; text-align: center; border-bottom: 0.5pt solid ${colors.border}; }
 .shaded { background: ${colors.surfaceInset}; }
 
 .group { padding-top: ${GROUP_MARGIN}pt; }
@@ -68,7 +71,7 @@ section + section { margin-top: ${SECTION_GAP}pt; }
 .entry { display: flex; flex-wrap: wrap; align-content: start; column-gap: 5pt; padding: ${ENTRY_PADDING}pt 0 ${ENTRY_PADDING - 0.75}pt; border-bottom: 0.75pt solid ${colors.divider}; }
 .entry > :first-child { color: ${colors.textSecondary}; }
 .entry > :last-child { margin-left: auto; text-align: right; }
-.entry.prose { display: block; border-color: transparent; }
+.entry.prose { display: block; margin-top: ${PROSE_MARGIN}pt; border-color: transparent; }
 .entry.prose > :first-child { display: block; color: inherit; font-weight: 600; }
 .entry.prose > :last-child { color: ${colors.textSecondary}; }
 

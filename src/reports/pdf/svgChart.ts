@@ -25,7 +25,7 @@ type SvgChart = {
   formatValue(value: number): string;
 };
 
-const PLOT_MARGINS = { top: 12, right: 12, bottom: 17 };
+const PLOT_MARGINS = { top: 12, right: 12, bottom: 17, minLeft: 32 };
 const LABEL_GAP = 6;
 
 const getColor = (debtSplitPct: number) => LIGHT_COLORS[getStrategyStyle(debtSplitPct).color];
@@ -75,7 +75,10 @@ export function renderSvgChart(chart: SvgChart): Markup {
   ]);
   const valueLabels = tickValues.map(chart.formatValue);
   const plot = {
-    left: Math.max(...valueLabels.map((label) => estimateTextWidth(label, 'small'))) + LABEL_GAP,
+    left: Math.max(
+      PLOT_MARGINS.minLeft,
+      ...valueLabels.map((label) => estimateTextWidth(label, 'small') + LABEL_GAP),
+    ),
     right: width - PLOT_MARGINS.right,
     top: PLOT_MARGINS.top,
     bottom: height - PLOT_MARGINS.bottom,

@@ -7,14 +7,21 @@ import type { SimulationRun } from '../../scenario/types';
 import { selectOuterEntries } from '../exportSource';
 import { createYearTicks } from '../timeAxis';
 import { createPercentileTable, createTailRows, createUncertaintyHeadline } from '../uncertaintyRows';
-import { COLUMN_GAP, createNote, createSection, createTableRow, type ReportContext } from './blocks';
+import {
+  COLUMN_GAP,
+  createNote,
+  createSection,
+  createTableRow,
+  NOTE_MARGIN,
+  type ReportContext,
+} from './blocks';
 import { markup } from './markup';
 import type { Block, Section } from './pagination';
 import { renderStrategyLabel, renderSvgChart } from './svgChart';
 import { estimateTextHeight } from './typography';
 
 const CHART_WIDTH = 190;
-const CHART_HEIGHT = 104;
+const CHART_HEIGHT = 128;
 
 /** Bands for the first and last strategy only: more would hide each other. */
 function createFanChart(context: ReportContext, { result, content }: SimulationRun): Block[] {
@@ -29,7 +36,7 @@ function createFanChart(context: ReportContext, { result, content }: SimulationR
   const chart = renderSvgChart({
     width: CHART_WIDTH,
     height: CHART_HEIGHT,
-    description: chartCaption,
+    description: `${pdfText.chartTitles.netWorth}. ${chartCaption}`,
     lines: strategies.map(({ debtSplitPct, p50 }) => ({
       debtSplitPct,
       values: convertSeries(p50),
@@ -62,19 +69,21 @@ function createPercentileBlocks(context: ReportContext, simulation: SimulationRu
 export function createUncertaintySection(context: ReportContext, simulation: SimulationRun): Section {
   const { moneyBasis, formatter, bodyWidth } = context;
   const { isTie, figure, sentence, note } = createUncertaintyHeadline(simulation, formatter);
-  const tailSentences = createTailRows(simulation, moneyBasis, formatter).map((row) => row.sentence);
   const lead = isTie ? sentence : `${figure} ${sentence}`;
-  const detail = [note, ...tailSentences].join(' ');
+  const tableWidth = bodyWidth - CHART_WIDTH - COLUMN_GAP;
+  const tailNotes = createTailRows(simulation, moneyBasis, formatter).map((row) =>
+    createNote(row.sentence, tableWidth),
+  );
 
   const columns = [
-    createPercentileBlocks(context, simulation, bodyWidth - CHART_WIDTH - COLUMN_GAP),
+    [...createPercentileBlocks(context, simulation, tableWidth), ...tailNotes],
     createFanChart(context, simulation),
   ];
   const [table, chart] = columns.map((blocks) => blocks.map(({ content }) => content));
   return createSection(pdfText.uncertainty.title, [
     {
-      content: markup`<p class="body"><b>${lead}</b> ${detail}</p>`,
-      height: estimateTextHeight(`${lead} ${detail}`, 'body', bodyWidth),
+      content: markup`<p class="body" style="margin-bottom:${NOTE_MARGIN}pt"><b>${lead}</b> ${note}</p>`,
+      height: estimateTextHeight(`${lead} ${note}`, 'body', bodyWidth) + NOTE_MARGIN,
     },
     {
       content: markup`<div class="columns"><div>${table}</div><div style="flex:0 0 ${CHART_WIDTH}pt">${chart}</div></div>`,

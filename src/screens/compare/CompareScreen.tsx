@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/common/EmptyState';
 import { LargeTitleHeader } from '../../components/common/Header';
@@ -10,6 +11,7 @@ import { useTabBarLayout } from '../../hooks/useTabBarLayout';
 import { compareText } from '../../locales/en/compare';
 import { scenariosText } from '../../locales/en/scenarios';
 import type { ScenarioSummary } from '../../scenario/types';
+import { SPACING } from '../../styles/tokens';
 import { ComparisonBody } from './ComparisonBody';
 import { ScenarioPickers } from './ScenarioPickers';
 import { resolveSelection, type Selection, selectScenario } from './selection';
@@ -27,7 +29,9 @@ export function CompareScreen() {
     <Screen>
       <LargeTitleHeader title={compareText.title}>
         {/* The floating tab bar covers the place where other result screens show the disclaimer. */}
-        <DisclaimerLine />
+        <View style={styles.disclaimer}>
+          <DisclaimerLine />
+        </View>
       </LargeTitleHeader>
       {first && second ? (
         <ScrollBody bottomInset={bottomInset}>
@@ -66,3 +70,7 @@ function TooFewScenarios({ onlyScenario }: { onlyScenario?: ScenarioSummary }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  disclaimer: { alignSelf: 'flex-start', marginTop: -SPACING.small, paddingHorizontal: SPACING.tiny },
+});

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
+import { runInChunks, type RunOptions } from '../../engine/chunkedRunner';
+import { useChunkedRun } from '../../hooks/useChunkedRun';
 import { compareText } from '../../locales/en/compare';
-import { createAssumptionSections } from '../../reports/assumptionRows';
 import type { ScenarioDetail } from '../../scenario/types';
-import { listDifferingInputs } from './differingInputs';
+import { generateDifferingInputs } from './differingInputs';
 import { PairTable } from './PairTable';
 import { mapPair } from './selection';
 import { useSideFormatters } from './useSideFormatters';
@@ -21,15 +22,12 @@ export function InputsCard({ first, second }: { first: ScenarioDetail; second: S
   const [visibleCount, setVisibleCount] = useState(ROWS_PER_PAGE);
   const text = compareText.inputs;
 
-  const differingInputs = useMemo(
-    () =>
-      listDifferingInputs(
-        mapPair([first, second], ({ content, inputs }, index) =>
-          createAssumptionSections(content, inputs, formatters[index]),
-        ),
-      ),
+  const findDifferingInputs = useCallback(
+    (options: RunOptions) => runInChunks(generateDifferingInputs([first, second], formatters), options),
     [first, second, formatters],
   );
+  const differingInputs = useChunkedRun(findDifferingInputs).result;
+  if (!differingInputs) return null;
 
   if (differingInputs.length === 0) {
     return (

@@ -2,9 +2,10 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { SeriesMarker } from '../../components/charts/SeriesMarker';
 import { AppText } from '../../components/common/AppText';
+import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { createThemedStyles, layoutStyles } from '../../styles/theme';
 import { SPACING } from '../../styles/tokens';
-import { type Pair, SIDE_INDICES } from './selection';
+import { mapPair, type Pair } from './selection';
 import { getSideStyle } from './sideStyles';
 
 export type PairRow = {
@@ -16,79 +17,75 @@ export type PairRow = {
   isProminent?: boolean;
 };
 
-type PairTableProps = { sides: Pair<{ name: string; isStale?: boolean }>; rows: PairRow[] };
+type Sides = Pair<{ name: string; isStale?: boolean }>;
 
-/** From this text size, two columns no longer hold an amount each, so the sides stack. */
-const MIN_STACKED_FONT_SCALE = 1.3;
+const COLUMN_GAP = 12;
+/** The average width of a character of an amount, at the default text size. */
+const CHARACTER_WIDTHS = { title: 11.5, bodyStrong: 9.2 };
 
 /** A column for each scenario, under its name. Each row's label spans both. */
-export function PairTable({ sides, rows }: PairTableProps) {
+export function PairTable({ sides, rows }: { sides: Sides; rows: PairRow[] }) {
   const styles = useStyles();
-  const isStacked = useWindowDimensions().fontScale >= MIN_STACKED_FONT_SCALE;
-  const cellsStyle = isStacked ? undefined : styles.columns;
-  const cellStyle = isStacked ? undefined : layoutStyles.fill;
-  const markers = sides.map(({ isStale }, index) => (
-    <SeriesMarker key={index} {...getSideStyle(SIDE_INDICES[index], isStale)} />
-  ));
-
-  function renderRow({ key, label, texts, details, isProminent }: PairRow) {
-    const spokenSides = sides.map(({ name }, index) =>
-      [name, texts[index], details?.[index]].filter(Boolean).join(', '),
-    );
-    return (
-      <View
-        key={key}
-        accessible
-        role="group"
-        aria-label={[label, ...spokenSides].join('. ')}
-        style={styles.row}
-      >
-        <AppText variant="caption" color="textSecondary">
-          {label}
-        </AppText>
-        <View style={cellsStyle}>
-          {sides.map(({ isStale }, index) => (
-            <View key={index} style={[styles.cell, cellStyle]}>
-              {isStacked && markers[index]}
-              <View style={layoutStyles.fill}>
-                <AppText
-                  variant={isProminent ? 'title' : 'bodyStrong'}
-                  color={isStale ? 'textSecondary' : 'textPrimary'}
-                >
-                  {texts[index]}
-                </AppText>
-                {details && (
-                  <AppText variant="caption" color="textSecondary">
-                    {details[index]}
-                  </AppText>
-                )}
-              </View>
-            </View>
-          ))}
-        </View>
-      </View>
-    );
-  }
-
+  const { width, onLayout } = useMeasuredWidth();
   return (
-    <View>
-      <View style={cellsStyle} aria-hidden>
-        {sides.map(({ name }, index) => (
-          <View key={index} style={[styles.cell, cellStyle]}>
-            {markers[index]}
+    <View onLayout={onLayout}>
+      <View style={styles.columns} aria-hidden>
+        {mapPair(sides, ({ name, isStale }, sideIndex) => (
+          <View key={sideIndex} style={[layoutStyles.row, layoutStyles.fill]}>
+            <SeriesMarker {...getSideStyle(sideIndex, isStale)} />
             <AppText variant="labelStrong" numberOfLines={2} style={layoutStyles.fill}>
               {name}
             </AppText>
           </View>
         ))}
       </View>
-      {rows.map(renderRow)}
+      {rows.map((row) => (
+        <PairTableRow key={row.key} row={row} sides={sides} columnWidth={(width - COLUMN_GAP) / 2} />
+      ))}
+    </View>
+  );
+}
+
+/** When a word would not fit its column, the two sides stack, each behind its marker. */
+function PairTableRow({ row, sides, columnWidth }: { row: PairRow; sides: Sides; columnWidth: number }) {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const { label, texts, details } = row;
+  const variant = row.isProminent ? 'title' : 'bodyStrong';
+  const maxWordLength = columnWidth / (CHARACTER_WIDTHS[variant] * fontScale);
+  const isStacked = texts.some((text) => text.split(' ').some((word) => word.length > maxWordLength));
+  const spokenSides = sides.map(({ name }, index) =>
+    [name, texts[index], details?.[index]].filter(Boolean).join(', '),
+  );
+
+  return (
+    <View accessible role="group" aria-label={[label, ...spokenSides].join('. ')} style={styles.row}>
+      <AppText variant="caption" color="textSecondary">
+        {label}
+      </AppText>
+      <View style={isStacked ? styles.stack : styles.columns}>
+        {mapPair(sides, ({ isStale }, sideIndex) => (
+          <View key={sideIndex} style={[layoutStyles.row, !isStacked && layoutStyles.fill]}>
+            {isStacked && <SeriesMarker {...getSideStyle(sideIndex, isStale)} />}
+            <View style={layoutStyles.fill}>
+              <AppText variant={variant} color={isStale ? 'textSecondary' : 'textPrimary'}>
+                {texts[sideIndex]}
+              </AppText>
+              {details && (
+                <AppText variant="caption" color="textSecondary">
+                  {details[sideIndex]}
+                </AppText>
+              )}
+            </View>
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
-  cell: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
+  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: COLUMN_GAP },
+  stack: { gap: SPACING.tiny },
   row: { marginTop: 10, paddingTop: 10, borderTopWidth: 1, borderTopColor: colors.divider },
 }));

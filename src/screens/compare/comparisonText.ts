@@ -39,7 +39,7 @@ export function describeMoneyIn(
   return hasLargerRepayment ? `${sentence} ${text.largerRepayment}` : sentence;
 }
 
-/** What limits the comparison: unequal periods, strategies or money bases. */
+/** What limits the comparison: unequal periods, debts, strategies or money bases. */
 export function listCaveats(comparison: Comparison, isTodaysMoney: boolean): string[] {
   const { sides, difference, sharedSplitsPct } = comparison;
   const [first, second] = sides;
@@ -51,6 +51,9 @@ export function listCaveats(comparison: Comparison, isTodaysMoney: boolean): str
   }
   if (difference && first.endYearMonth !== second.endYearMonth) {
     caveats.push(text.horizons(formatYearMonth(difference.endYearMonth)));
+  }
+  if (difference && first.run.inputs.loan.balance !== second.run.inputs.loan.balance) {
+    caveats.push(text.debts);
   }
   if (sharedSplitsPct.length === 0) {
     const [firstName, secondName] = sides.map(({ result }) => getStrategyName(result.debtSplitPct));
