@@ -1,0 +1,83 @@
+import { type ChunkedTask, runInChunks } from '../engine/chunkedRunner';
+import { scenarioContentSchema } from '../scenario/schema';
+import type { Scenario } from '../scenario/types';
+import { BACKUP_FORMAT, BACKUP_VERSION, MAX_BACKUP_SCENARIO_COUNT, MAX_BACKUP_SIZE_BYTES } from './format';
+
+/** The stored rows of one batch are parsed in one turn of the event loop. */
+const READ_BATCH_SIZE = 20;
+/** Exceeds the size of the text around the scenarios. */
+const ENVELOPE_SIZE_BYTES = 200;
+const LINE_SEPARATOR = ',\n    ';
+const NON_ASCII_PATTERN = /[\u0080-\uFFFF]/g;
+
+type BackupRequest = {
+  scenarioIds: string[];
+  /** Leaves out the scenarios that it cannot read. */
+  readScenarios(scenarioIds: string[]): Promise<Scenario[]>;
+  exportedAt: Date;
+};
+
+type Backup = {
+  /** The text of each file. There are several only when one would exceed the import limits. */
+  fileTexts: string[];
+  /** The scenarios that are unreadable, or that an import would refuse. */
+  omittedIds: string[];
+};
+
+/** An upper bound: a UTF-16 code unit takes at most 3 bytes in UTF-8. */
+function estimateSizeBytes(text: string): number {
+  return text.length + 2 * (text.match(NON_ASCII_PATTERN)?.length ?? 0);
+}
+
+/** Writes one scenario a line, which keeps the file small and still readable. */
+function formatFile(scenarioLines: string[], exportedAt: Date): string {
+  return `{
+  "format": "${BACKUP_FORMAT}",
+  "version": ${BACKUP_VERSION},
+  "exportedAt": "${exportedAt.toISOString()}",
+  "scenarios": [
+    ${scenarioLines.join(LINE_SEPARATOR)}
+  ]
+}
+`;
+}
+
+function* serializeScenarios(
+  scenarios: Scenario[],
+  { scenarioIds, exportedAt }: BackupRequest,
+): ChunkedTask<Backup> {
+  const omittedIds = new Set(scenarioIds);
+  const fileTexts: string[] = [];
+  let lines: string[] = [];
+  let sizeBytes = ENVELOPE_SIZE_BYTES;
+
+  for (const [index, { id, content }] of scenarios.entries()) {
+    yield index / scenarios.length;
+    const validation = scenarioContentSchema.safeParse(content);
+    if (!validation.success) continue;
+
+    const line = JSON.stringify(validation.data);
+    const lineSizeBytes = estimateSizeBytes(line) + LINE_SEPARATOR.length;
+    if (lines.length === MAX_BACKUP_SCENARIO_COUNT || sizeBytes + lineSizeBytes > MAX_BACKUP_SIZE_BYTES) {
+      fileTexts.push(formatFile(lines, exportedAt));
+      lines = [];
+      sizeBytes = ENVELOPE_SIZE_BYTES;
+    }
+    lines.push(line);
+    sizeBytes += lineSizeBytes;
+    omittedIds.delete(id);
+  }
+
+  if (lines.length > 0) fileTexts.push(formatFile(lines, exportedAt));
+  return { fileTexts, omittedIds: [...omittedIds] };
+}
+
+/** Serialises scenarios, in the order of `scenarioIds`, into files that `readBackup` accepts. */
+export async function writeBackup(request: BackupRequest): Promise<Backup> {
+  const { scenarioIds, readScenarios } = request;
+  const scenarios: Scenario[] = [];
+  for (let start = 0; start < scenarioIds.length; start += READ_BATCH_SIZE) {
+    scenarios.push(...(await readScenarios(scenarioIds.slice(start, start + READ_BATCH_SIZE))));
+  }
+  return runInChunks(serializeScenarios(scenarios, request), {});
+}
