@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { openAppStores } from '../src/stores/appStores';
 import { pickDate } from './datePicker';
-import { enterText, flushTasks, pressControl } from './renderApp';
+import { familyHome } from './fixtures/scenarios';
+import { enterText, flushTasks, pressControl, renderApp } from './renderApp';
 
 export async function openNewScenario() {
   await pressControl('New scenario');
@@ -62,4 +64,38 @@ export async function addRateChange({ rate, month }) {
   await enterText('New rate', rate);
   await pickMonth(month);
   await pressControl('Add');
+}
+
+/** Starts the app without scenarios and opens a new one. */
+export async function launchBlankEditor(settings = {}) {
+  const services = await renderApp({ settings });
+  await openNewScenario();
+  return services;
+}
+
+/** Starts the app with one stored scenario and opens it in the editor. */
+export async function launchEditor(content = familyHome, seed = {}) {
+  const services = await renderApp({ scenarios: [{ content }], ...seed });
+  await editScenario(content.name);
+  return services;
+}
+
+export async function saveScenario() {
+  await pressControl('Save');
+  await screen.findByText('Scenario saved');
+  await flushTasks();
+}
+
+export async function runScenario() {
+  await pressControl('Run');
+  await screen.findByRole('tab', { name: 'Deterministic' });
+  await flushTasks();
+}
+
+/** The content of every stored scenario. */
+export async function readStoredContents(services) {
+  const { stores } = await openAppStores(services);
+  const { summaries, readStoredScenarios } = stores.scenarioStore.getState();
+  const scenarios = await readStoredScenarios(summaries.map(({ id }) => id));
+  return scenarios.map(({ content }) => content);
 }

@@ -15,7 +15,11 @@ const ukBorrower = createContent({
     rateChanges: [{ effectiveYearMonth: '2029-07', annualRatePct: 6.5 }],
     overpaymentCap: { kind: 'percent', annualLimit: 10, endYearMonth: '2029-06' },
   },
-  lumpSums: Array.from({ length: 8 }, (_, index) => ({ date: `${2028 + index}-03-15`, amount: 5000, target: 'strategy' })),
+  lumpSums: Array.from({ length: 8 }, (_, index) => ({
+    date: `${2028 + index}-03-15`,
+    amount: 5000,
+    target: 'strategy',
+  })),
   investment: { accountType: 'sheltered', volatilityPct: 18 },
   tax: { bandId: 'UK-2', marginalRatePct: 40, capitalGainsMode: 'full', capitalGainsRateOverridePct: 20 },
   strategies: { hybridSplitsPct: [50, 70] },

@@ -21,16 +21,19 @@ it.each([
   ['.', ','],
   [',', '.'],
   [',', '\u202F'],
-])('round-trips through parseDecimal with separators "%s" and "%s"', (decimalSeparator, groupingSeparator) => {
-  const formatter = createLocalFormatter(decimalSeparator, groupingSeparator);
-  const values = fc.oneof(
-    fc.double({ min: 1e-12, max: 1e8, noNaN: true }),
-    fc.integer({ min: -1e8, max: 1e8 }).map((thousandths) => thousandths / 1000),
-  );
-  fc.assert(
-    fc.property(values, (value) => {
-      expect(parseDecimal(formatInputNumber(value, formatter), decimalSeparator)).toEqual({ value });
-    }),
-    { seed: 1, numRuns: 500 },
-  );
-});
+])(
+  'round-trips through parseDecimal with separators "%s" and "%s"',
+  (decimalSeparator, groupingSeparator) => {
+    const formatter = createLocalFormatter(decimalSeparator, groupingSeparator);
+    const values = fc.oneof(
+      fc.double({ min: 1e-12, max: 1e8, noNaN: true }),
+      fc.integer({ min: -1e8, max: 1e8 }).map((thousandths) => thousandths / 1000),
+    );
+    fc.assert(
+      fc.property(values, (value) => {
+        expect(parseDecimal(formatInputNumber(value, formatter), decimalSeparator)).toEqual({ value });
+      }),
+      { seed: 1, numRuns: 500 },
+    );
+  },
+);

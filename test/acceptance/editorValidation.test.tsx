@@ -2,26 +2,21 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 import { deviceLocale } from '../deviceLocale';
-import { addLumpSum, editScenario, enterRequiredEntries, openNewScenario, setSwitch } from '../editorActions';
-import { createContent, familyHome } from '../fixtures/scenarios';
-import { enterText, flushTasks, pressControl, renderApp } from '../renderApp';
+import {
+  addLumpSum,
+  enterRequiredEntries,
+  launchBlankEditor,
+  launchEditor,
+  setSwitch,
+} from '../editorActions';
+import { createContent } from '../fixtures/scenarios';
+import { enterText, flushTasks, pressControl } from '../renderApp';
 
 const getRunButton = () => screen.getByLabelText('Run');
 
-async function openBlankEditor() {
-  const services = await renderApp();
-  await openNewScenario();
-  return services;
-}
-
-async function openFamilyHome(content = familyHome) {
-  await renderApp({ scenarios: [{ content }] });
-  await editScenario('Family home');
-}
-
 describe('acceptance check 8', () => {
   it('shows an inline error and disables Run for a rate of 45', async () => {
-    await openFamilyHome();
+    await launchEditor();
     expect(getRunButton()).toBeEnabled();
 
     await enterText('Interest rate', '45');
@@ -33,7 +28,7 @@ describe('acceptance check 8', () => {
 
 describe('a new scenario', () => {
   it('lists the four missing entries without showing an error', async () => {
-    await openBlankEditor();
+    await launchBlankEditor();
 
     expect(screen.getByLabelText('Still needed: balance, rate, time left, spare cash')).toBeOnTheScreen();
     expect(screen.queryByText(/^Enter /)).toBeNull();
@@ -41,7 +36,7 @@ describe('a new scenario', () => {
   });
 
   it('shows the modelled difference once the four entries are in', async () => {
-    await openBlankEditor();
+    await launchBlankEditor();
     await enterRequiredEntries();
     await enterText('Grows by', '2');
     await enterText('Expected return', '8');
@@ -52,7 +47,7 @@ describe('a new scenario', () => {
   });
 
   it('makes the horizon follow the term until the horizon is edited', async () => {
-    await openBlankEditor();
+    await launchBlankEditor();
     await enterText('Time left, years', '12');
     await enterText('Time left, months', '3');
     expect(screen.getByLabelText('Compare over')).toHaveDisplayValue('13');
@@ -64,7 +59,7 @@ describe('a new scenario', () => {
   });
 
   it('shows a cross-field error while the required entries are empty', async () => {
-    await openBlankEditor();
+    await launchBlankEditor();
     await addLumpSum({ amount: '5000', date: [2040, 3, 15] });
 
     await enterText('Compare over', '5');
@@ -75,7 +70,7 @@ describe('a new scenario', () => {
 });
 
 it('reports unreadable text and keeps it as typed', async () => {
-  await openFamilyHome();
+  await launchEditor();
 
   await enterText('Balance', '5 mil');
 
@@ -84,7 +79,7 @@ it('reports unreadable text and keeps it as typed', async () => {
 });
 
 it('shows the error of a cleared field only once it loses focus', async () => {
-  await openFamilyHome();
+  await launchEditor();
   fireEvent(screen.getByLabelText('Fees'), 'focus');
   fireEvent.changeText(screen.getByLabelText('Fees'), '');
   await flushTasks();
@@ -96,7 +91,7 @@ it('shows the error of a cleared field only once it loses focus', async () => {
 });
 
 it('leads from the footer to an error behind a closed disclosure row', async () => {
-  await openFamilyHome();
+  await launchEditor();
   await pressControl('More investing details');
   await enterText('Volatility', '99');
   await pressControl('More investing details');
@@ -109,7 +104,7 @@ it('leads from the footer to an error behind a closed disclosure row', async () 
 });
 
 it('accepts an offset above the balance, with a note', async () => {
-  await openFamilyHome();
+  await launchEditor();
 
   await enterText('Offset account', '600k');
 
@@ -118,7 +113,7 @@ it('accepts an offset above the balance, with a note', async () => {
 });
 
 it('needs at least one strategy', async () => {
-  await openFamilyHome(createContent({ strategies: { investFirst: false, hybridSplitsPct: [] } }));
+  await launchEditor(createContent({ strategies: { investFirst: false, hybridSplitsPct: [] } }));
 
   await setSwitch('Pay debt first', false);
 
@@ -128,7 +123,7 @@ it('needs at least one strategy', async () => {
 
 it('reads and formats numbers with the decimal comma of the device', async () => {
   Object.assign(deviceLocale, { decimalSeparator: ',', digitGroupingSeparator: '.' });
-  await openBlankEditor();
+  await launchBlankEditor();
 
   await enterRequiredEntries({ balance: '520000', rate: '5,9', spareCash: '1.200' });
   await enterText('Grows by', '2');
@@ -136,4 +131,13 @@ it('reads and formats numbers with the decimal comma of the device', async () =>
 
   expect(screen.getByLabelText('Balance')).toHaveDisplayValue('520.000');
   expect(screen.getByText('+$49.425')).toBeOnTheScreen();
+});
+
+it('makes a number negative with the sign button', async () => {
+  await launchEditor();
+
+  await pressControl('Switch plus or minus: Expected return');
+
+  expect(screen.getByLabelText('Expected return')).toHaveDisplayValue('−8');
+  expect(screen.getByText('Pay debt first, hypothetical')).toBeOnTheScreen();
 });

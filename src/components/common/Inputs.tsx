@@ -18,6 +18,7 @@ type FilledInputProps = Omit<TextInputProps, 'onBlur'> & {
   onBlur?(): void;
   isInvalid?: boolean;
   leading?: ReactNode;
+  trailing?: ReactNode;
   /** A unit, such as "% a year". */
   suffix?: string;
   ref?: Ref<TextInput>;
@@ -28,6 +29,7 @@ export function FilledInput({
   label,
   isInvalid,
   leading,
+  trailing,
   suffix,
   onFocus,
   onBlur,
@@ -62,11 +64,12 @@ export function FilledInput({
           {suffix}
         </AppText>
       )}
+      {trailing}
     </View>
   );
 }
 
-type NumberInputProps = Omit<FilledInputProps, 'leading'> & {
+type NumberInputProps = Omit<FilledInputProps, 'leading' | 'trailing'> & {
   currencySymbol?: string;
   /** Adds a sign button, because the iOS decimal pad has no minus key. */
   allowsNegative?: boolean;
@@ -87,21 +90,20 @@ export function NumberInput({ currencySymbol, allowsNegative, onBlur, ...inputPr
 
   const toggleSign = () => onChangeText(/^\s*[-−]/.test(value) ? value.replace(/^\s*[-−]/, '') : `−${value}`);
 
-  const leading = (
-    <>
-      {allowsNegative && (
-        <Touchable label={commonText.toggleSign(label)} onPress={toggleSign} style={styles.signButton}>
-          <AppText variant="heading" color="accentText">
-            ±
-          </AppText>
-        </Touchable>
-      )}
-      {currencySymbol !== undefined && (
-        <AppText variant="heading" color="accentText" aria-hidden>
-          {currencySymbol}
+  const leading = currencySymbol !== undefined && (
+    <AppText variant="heading" color="accentText" aria-hidden>
+      {currencySymbol}
+    </AppText>
+  );
+  // The sign button follows the number: in front of it, "± 8" would read as a margin of error.
+  const trailing = allowsNegative && (
+    <Touchable label={commonText.toggleSign(label)} onPress={toggleSign} style={styles.signButton}>
+      <View style={styles.signKey}>
+        <AppText variant="bodyStrong" color="accentText">
+          ±
         </AppText>
-      )}
-    </>
+      </View>
+    </Touchable>
   );
   return (
     <FilledInput
@@ -109,6 +111,7 @@ export function NumberInput({ currencySymbol, allowsNegative, onBlur, ...inputPr
       selectTextOnFocus
       autoCorrect={false}
       leading={leading}
+      trailing={trailing}
       onBlur={formatOnBlur}
       {...inputProps}
     />
@@ -127,5 +130,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     color: colors.textPrimary,
   },
   placeholder: { fontFamily: FONT_FAMILIES.regular },
-  signButton: { alignItems: 'center', justifyContent: 'center', marginLeft: -12, marginRight: -10 },
+  signButton: { alignItems: 'center', justifyContent: 'center', marginLeft: -8, marginRight: -12 },
+  signKey: {
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+    borderRadius: 8,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
 }));

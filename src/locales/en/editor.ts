@@ -25,7 +25,7 @@ export const editorText = {
   goToSection: (title: string) => `Go to ${title}`,
   exampleNote: 'Example assumptions. Change them to your own.',
   disclosures: {
-    loan: { title: 'More loan details', detail: 'Rate changes, overpayment limit, time left from repayment' },
+    loan: { title: 'More loan details', detail: 'Rate changes, limits, “I know my repayment”' },
     investing: { title: 'More investing details', detail: 'Volatility, reinvesting income' },
     tax: { title: 'More tax details', detail: 'Your own rates for income and gains' },
   },

@@ -43,7 +43,6 @@ export function EditorForm(source: EditorSource) {
           bottomOffset={getKeyboardClearance(fontScale)}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
-          scrollEventThrottle={16}
           onScroll={sectionScroll.updateActiveSection}
           onScrollBeginDrag={sectionScroll.unpinSection}
         >

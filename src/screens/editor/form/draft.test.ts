@@ -3,7 +3,12 @@ import { createFormatter } from '../../../utils/formatter';
 import { createFormValues } from './createFormValues';
 import { createDraft, readDraftValues } from './draft';
 
-const formatter = createFormatter({ decimalSeparator: '.', groupingSeparator: ',', currency: 'AUD', currencyDisplay: 'symbol' });
+const formatter = createFormatter({
+  decimalSeparator: '.',
+  groupingSeparator: ',',
+  currency: 'AUD',
+  currencyDisplay: 'symbol',
+});
 const values = { ...createFormValues(familyHome, formatter), balance: 'half typed' };
 
 it('reads back a serialized draft, invalid text included', () => {

@@ -1,23 +1,39 @@
-import { createContent, familyHome, largestScenario, smallestScenario } from '../../../../test/fixtures/scenarios';
+import {
+  createContent,
+  familyHome,
+  largestScenario,
+  smallestScenario,
+} from '../../../../test/fixtures/scenarios';
 import { createFormatter } from '../../../utils/formatter';
 import { createBlankFormValues, createFormValues } from './createFormValues';
 import { evaluateForm } from './evaluateForm';
 
-const formatter = createFormatter({ decimalSeparator: '.', groupingSeparator: ',', currency: 'AUD', currencyDisplay: 'symbol' });
-const evaluateChanges = (changes) => evaluateForm({ ...createFormValues(familyHome, formatter), ...changes }, '.');
+const formatter = createFormatter({
+  decimalSeparator: '.',
+  groupingSeparator: ',',
+  currency: 'AUD',
+  currencyDisplay: 'symbol',
+});
+const evaluateChanges = (changes) =>
+  evaluateForm({ ...createFormValues(familyHome, formatter), ...changes }, '.');
 
 const rateChanges = [
   { effectiveYearMonth: '2032-01', annualRatePct: 7 },
   { effectiveYearMonth: '2029-07', annualRatePct: 6.5 },
 ];
 const createCappedContent = (endYearMonth) =>
-  createContent({ loan: { rateChanges, overpaymentCap: { kind: 'amount', annualLimit: 10000.5, endYearMonth } } });
+  createContent({
+    loan: { rateChanges, overpaymentCap: { kind: 'amount', annualLimit: 10000.5, endYearMonth } },
+  });
 
 it.each([
   ['an ordinary scenario', familyHome],
   ['the largest amounts', largestScenario],
   ['the smallest amounts', smallestScenario],
-  ['long fractions', createContent({ loan: { balance: 1e5 / 3, termMonths: 275 }, tax: { dividendCreditOverridePct: 1 / 7 } })],
+  [
+    'long fractions',
+    createContent({ loan: { balance: 1e5 / 3, termMonths: 275 }, tax: { dividendCreditOverridePct: 1 / 7 } }),
+  ],
   ['an override of zero', createContent({ tax: { capitalGainsRateOverridePct: 0 } })],
   ['no hybrid', createContent({ strategies: { hybridSplitsPct: [] } })],
   ['a cap without an end', createCappedContent(null)],
@@ -59,7 +75,9 @@ it.each([
   ['22.3', '', 'Enter whole years and months'],
   ['25', 'six', 'That can’t be read as a number'],
 ])('rejects "%s" years and "%s" months', (termYears, termMonths, message) => {
-  expect(evaluateChanges({ termYears, termMonths }).issues).toEqual([{ name: 'termYears', message, isEmpty: false }]);
+  expect(evaluateChanges({ termYears, termMonths }).issues).toEqual([
+    { name: 'termYears', message, isEmpty: false },
+  ]);
 });
 
 it('ends a cap in the month before the first rate change by default', () => {

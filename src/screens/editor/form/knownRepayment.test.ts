@@ -2,7 +2,12 @@ import { familyHome } from '../../../../test/fixtures/scenarios';
 import { createFormatter } from '../../../utils/formatter';
 import { readKnownRepayment } from './knownRepayment';
 
-const formatter = createFormatter({ decimalSeparator: '.', groupingSeparator: ',', currency: 'AUD', currencyDisplay: 'symbol' });
+const formatter = createFormatter({
+  decimalSeparator: '.',
+  groupingSeparator: ',',
+  currency: 'AUD',
+  currencyDisplay: 'symbol',
+});
 
 it.each([
   ['', {}],

@@ -20,7 +20,7 @@ function HorizonField() {
 export function HorizonSection() {
   return (
     <SectionCard id="horizon" icon="hourglass-outline" exampleFields={['inflationPct']}>
-      <FieldRow minWidths={[150, 150]}>
+      <FieldRow minWidths={[124, 168]}>
         <HorizonField />
         <NumberField name="inflationPct" suffix={units.percentYearly} allowsNegative />
       </FieldRow>

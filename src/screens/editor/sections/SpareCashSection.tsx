@@ -6,7 +6,7 @@ import { SectionCard } from './SectionCard';
 export function SpareCashSection() {
   return (
     <SectionCard id="spareCash" icon="wallet-outline">
-      <FieldRow minWidths={[150, 150]}>
+      <FieldRow minWidths={[140, 168]}>
         <NumberField name="monthlySurplus" isMoney hint={editorText.spareCashHint} />
         <NumberField name="surplusGrowthPct" suffix={editorText.units.percentYearly} allowsNegative />
       </FieldRow>
