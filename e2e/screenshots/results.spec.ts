@@ -45,6 +45,8 @@ async function holdChart(page) {
 test('results of the family home', async ({ page }) => {
   await openResults(page, familyHome);
   await captureState(page, 'results', { isFullLength: true, includesTablet: true });
+  await pressControl(page, 'Uncertainty', 'tab');
+  await pressControl(page, 'Deterministic', 'tab');
   await captureState(page, 'results-top');
 });
 

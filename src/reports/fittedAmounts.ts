@@ -14,10 +14,8 @@ export function selectFittingFormat(
   formatter: Formatter,
 ): AmountFormat {
   const { formatMoney, formatCompactMoney } = formatter;
-  // Whole amounts grow longer with their magnitude, so the two extremes decide.
-  const extremes = [Math.min(...amounts), Math.max(...amounts)];
   const fittingFormat = [formatMoney, omitCurrency(formatMoney, formatter)].find((formatAmount) =>
-    extremes.every((amount) => formatAmount(amount).length <= maxLength),
+    amounts.every((amount) => formatAmount(amount).length <= maxLength),
   );
   return fittingFormat ?? omitCurrency(formatCompactMoney, formatter);
 }

@@ -27,14 +27,19 @@ export function getConvertedHeadline(results: EndNetWorth[], moneyBasis: MoneyBa
   );
 }
 
-/** Why no return can separate the strategies of `inputs`; null when one might. */
-export function describeInevitableTie({ loan, cashFlow, lumpSums }: ScenarioInputs): string | null {
-  if (loan.balance === 0) return text.noDebt;
+/** True when there is a debt, but no money that a strategy could direct. */
+export function lacksSpareCash({ loan, cashFlow, lumpSums }: ScenarioInputs): boolean {
   const hasMoneyToSplit =
     cashFlow.monthlySurplus > 0 ||
     loan.interestDeductible ||
     lumpSums.some(({ target, amount }) => target === 'strategy' && amount > 0);
-  return hasMoneyToSplit ? null : text.noSpareCash;
+  return loan.balance > 0 && !hasMoneyToSplit;
+}
+
+/** Why no return can separate the strategies of `inputs`; null when one might. */
+export function describeInevitableTie(inputs: ScenarioInputs): string | null {
+  if (inputs.loan.balance === 0) return text.noDebt;
+  return lacksSpareCash(inputs) ? text.noSpareCash : null;
 }
 
 /** `results` are the unlocked strategies, by descending split. */

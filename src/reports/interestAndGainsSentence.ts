@@ -23,9 +23,9 @@ function compareGains(first: Totals, last: Totals, { formatMoney }: Formatter): 
   if (isDisplayedTie(difference)) return text.sameGains;
   const [higher, lower] = difference > 0 ? [last, first] : [first, last];
   const amount = formatMoney(Math.abs(difference));
-  return lower.investmentGainsAfterTax < 0
-    ? text.losesMore(getSubject(lower), amount)
-    : text.addsGains(getSubject(higher), amount);
+  if (lower.investmentGainsAfterTax < 0) return text.losesMore(getSubject(lower), amount);
+  const alsoSavesInterest = Math.round(lower.totalInterest - higher.totalInterest) > 0;
+  return alsoSavesInterest ? text.alsoAddsGains(amount) : text.addsGains(getSubject(higher), amount);
 }
 
 export function hasInterestOrGains(results: Totals[]): boolean {

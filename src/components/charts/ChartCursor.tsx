@@ -82,9 +82,11 @@ export function ChartCursor({ scale, lines, pointsPerTick, getReadout, onSelectI
             ruleStyle,
           ]}
         />
-        {lines.map((line) => (
-          <CursorMarker key={line.key} scale={scale} line={line} cursorIndex={cursorIndex} />
-        ))}
+        {/* Each marker copies its series to the UI thread, so markers exist only during a drag. */}
+        {readoutIndex !== null &&
+          lines.map((line) => (
+            <CursorMarker key={line.key} scale={scale} line={line} cursorIndex={cursorIndex} />
+          ))}
         {readoutIndex !== null && readoutIndex < scale.pointCount && (
           <ReadoutCard
             readout={getReadout(readoutIndex)}

@@ -2,6 +2,7 @@ export const resultsText = {
   title: 'Results',
   edit: 'Edit scenario',
   tabs: { label: 'Result views', deterministic: 'Deterministic', uncertainty: 'Uncertainty' },
+  addSpareCash: 'Add spare cash',
   currentLaw: {
     use: 'Use it',
     tie: 'a tie',
@@ -29,7 +30,7 @@ export const resultsText = {
   card: {
     netWorthCaption: (endMonth: string) => `Net worth in ${endMonth}, excluding your home`,
     todaysNetWorthCaption: (endMonth: string) =>
-      `Net worth in ${endMonth}, in today’s money, excluding your home`,
+      `Net worth in ${endMonth} (today’s money), excluding your home`,
     interestAsPaid: 'Interest, as paid',
   },
   totalsStayAsPaid: 'Balances are in today’s money. Totals of interest and gains stay as paid.',
@@ -42,6 +43,9 @@ export const resultsText = {
     title: 'How to read this',
     sameMoney: (repayment: string, surplus: string) =>
       `Every strategy uses the same amount each month: the repayment plus your spare cash, starting at ${repayment} plus ${surplus}. It continues after the loan ends, and is then all invested.`,
+    rateChange: (month: string, rate: string, repayment: string) =>
+      `From ${month} the loan rate is ${rate}, and the repayment ${repayment} a month.`,
+    laterRateChanges: 'Later changes are under Assumptions used.',
     steadyReturn: (rate: string) =>
       `The figures assume a steady ${rate} return every year. Real returns vary, and can be negative.`,
   },
@@ -60,15 +64,15 @@ export const strategyNoteText = {
   timeSavings: (duration: string) => `Saves ${duration} against minimum repayments alone.`,
   noSavings: 'Saves no interest or time against minimum repayments alone.',
   savingsHorizon: (endMonth: string) => `Interest is counted to ${endMonth}.`,
-  clearable: (month: string) => `The portfolio could first clear the loan in ${month}.`,
+  clearable: (month: string) => `Portfolio could clear the loan in ${month}.`,
   remainingDebt: (amount: string, endMonth: string) => `${amount} is still owed in ${endMonth}.`,
   negativeNetWorth: 'Net worth is below zero because that is more than the portfolio.',
   portfolioParts: (investments: string, offset: string, cash: string) =>
-    `The portfolio is ${investments} in investments, ${offset} in offset and ${cash} in cash.`,
+    `Portfolio: ${investments} in investments, ${offset} in offset and ${cash} in cash.`,
   fullyOffset: (month: string) => `The loan is fully offset from ${month}.`,
   releasedOffsetInvested: 'Offset money that it no longer needs is invested.',
   idleCash: (amount: string, month: string) =>
-    `From ${month}, offset money that the loan no longer needs sits idle as cash, reaching ${amount}. It earns nothing, which counts against paying debt first.`,
+    `From ${month}, spare offset money sits idle as cash, reaching ${amount}. That counts against paying debt first.`,
   capDiverted: (amount: string) => `${amount} was invested instead, because of the overpayment limit.`,
 };
 
@@ -79,6 +83,7 @@ export const interestAndGainsText = {
   sameInterest: 'The interest is the same either way.',
   addsGains: (subject: string, amount: string) => `${subject} adds ${amount} of gains after tax.`,
   losesMore: (subject: string, amount: string) => `${subject} loses ${amount} more on investments.`,
+  alsoAddsGains: (amount: string) => `It also adds ${amount} of gains after tax.`,
   sameGains: 'The investments return the same amount.',
   singleWithGains: (subject: string, interest: string, gains: string) =>
     `${subject} costs ${interest} in interest and makes ${gains} of gains after tax.`,

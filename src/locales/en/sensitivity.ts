@@ -4,9 +4,9 @@ export const sensitivityText = {
   axes: { taxRate: 'Tax rate', loanRate: 'Loan rate' },
   columnTitles: { taxRate: 'Marginal tax rate', loanRate: 'Loan rate' },
   returnTitle: 'Return',
-  gridTitle: 'Invest first minus pay debt first',
+  gridTitle: 'Difference in net worth',
   gridCaption: (endMonth: string, currency: string, moneyBasis: string) =>
-    `Net worth in ${endMonth}, ${currency} ${moneyBasis}.`,
+    `Invest first minus Pay debt first, at the end of ${endMonth}. ${currency}, ${moneyBasis}.`,
   tieCell: 'Tie',
   ownCell: 'Yours',
   legend: { investFirst: '+ Invest first higher', debtFirst: '− Pay debt first higher' },

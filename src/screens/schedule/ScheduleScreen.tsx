@@ -23,8 +23,6 @@ import { type RunProps, useRunReport } from '../results/useRunReport';
 import { PeriodBreakdown } from './PeriodBreakdown';
 import { ScheduleTable } from './ScheduleTable';
 
-const STATISTIC_KEYS = ['debtFree', 'totalInterest', 'netWorth'] as const;
-
 export function ScheduleScreen({ route }: ScreenProps<'Schedule'>) {
   return <RunDetailScreen scenarioId={route.params.scenarioId} title={text.title} Body={ScheduleBody} />;
 }
@@ -45,6 +43,12 @@ function ScheduleBody({ detail, run }: RunProps) {
   );
   const columns = useMemo(() => listUsedColumns([projection]), [projection]);
   const [strategy] = createStrategyRows([projection], inputs, moneyBasis, formatter);
+  const totalRow = schedule.createTotalRow();
+  const statistics = [
+    { label: strategyRowText.debtFree, value: strategy.debtFree.text },
+    { label: strategyRowText.totalInterest, value: strategy.totalInterest.text },
+    { label: text.columns.invested, value: formatter.formatMoney(totalRow.values.invested) },
+  ];
   const horizon = commonText.years(inputs.horizonYears);
 
   const openSheet = useCallback((row: ScheduleRow) => {
@@ -71,13 +75,7 @@ function ScheduleBody({ detail, run }: RunProps) {
         onChange={setSelectedSplitPct}
       />
       <PanelSection>
-        <StatisticRow
-          statistics={STATISTIC_KEYS.map((key) => ({
-            label: strategyRowText[key],
-            value: strategy[key].text,
-          }))}
-          isStale={isStale}
-        />
+        <StatisticRow statistics={statistics} isStale={isStale} />
       </PanelSection>
     </>
   );
@@ -86,7 +84,7 @@ function ScheduleBody({ detail, run }: RunProps) {
     <ResultBody panel={panel}>
       <ScheduleTable schedule={schedule} usedColumns={columns} report={report} onSelectMonth={openSheet} />
       <Card title={text.totalsTitle(horizon)} testID="schedule-totals">
-        <PeriodBreakdown row={schedule.createTotalRow()} usedColumns={columns} report={report} />
+        <PeriodBreakdown row={totalRow} usedColumns={columns} report={report} />
         <Divider />
         <AppText variant="caption" color="textSecondary">
           {text.costsNote}

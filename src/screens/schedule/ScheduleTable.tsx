@@ -1,6 +1,5 @@
 import { range } from 'd3-array';
 import { memo, useMemo, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
@@ -10,7 +9,7 @@ import { type TableColumn, TableHeader } from '../../components/common/Table';
 import { scheduleText as text } from '../../locales/en/schedule';
 import { selectFittingFormat } from '../../reports/fittedAmounts';
 import type { createSchedule, ScheduleColumn, ScheduleRow } from '../../reports/scheduleRows';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../styles/tokens';
+import { useCardWidth } from '../results/useCardWidth';
 import type { RunReport } from '../results/useRunReport';
 import { listScheduleViews, type ScheduleViewName } from './scheduleViews';
 import { YearRows } from './YearRows';
@@ -19,8 +18,10 @@ import { YearRows } from './YearRows';
 const YEARS_PER_BLOCK = 10;
 /** Widths at normal text size. A period cell holds a chevron and '2027' or '2027–28'. */
 const PERIOD_WIDTHS = { calendarYear: 54, splitYear: 80 };
+const MIN_FIGURE_WIDTH = 48;
 const CHARACTER_WIDTH = 8;
 const CELL_GAP = 4;
+const MAX_TITLE_LINE_LENGTH = 11;
 
 type ScheduleTableProps = {
   schedule: ReturnType<typeof createSchedule>;
@@ -28,6 +29,13 @@ type ScheduleTableProps = {
   report: RunReport;
   onSelectMonth(row: ScheduleRow): void;
 };
+
+/** Breaks a long title over two lines, so that it never touches the title beside it. */
+function wrapLongTitle(column: TableColumn): TableColumn {
+  return column.title.length > MAX_TITLE_LINE_LENGTH
+    ? { ...column, title: column.title.replace(' ', '\n') }
+    : column;
+}
 
 export const ScheduleTable = memo(function ScheduleTable(props: ScheduleTableProps) {
   const { schedule, usedColumns, onSelectMonth } = props;
@@ -37,14 +45,16 @@ export const ScheduleTable = memo(function ScheduleTable(props: ScheduleTablePro
   const { name, columns } = views.find((view) => view.name === viewName) ?? views[0];
   const yearlyRows = useMemo(() => schedule.createYearlyRows(), [schedule]);
 
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const tableWidth = Math.min(windowWidth, MAX_CONTENT_WIDTH) - 2 * (SPACING.gutter + SPACING.cardPadding);
+  const tableWidth = useCardWidth();
   const isCalendarYear = inputs.startYearMonth.endsWith('-01');
-  const periodWidth = PERIOD_WIDTHS[isCalendarYear ? 'calendarYear' : 'splitYear'] * fontScale;
-  const figureWidth = (tableWidth - periodWidth) / columns.length - CELL_GAP;
+  const periodWidth = PERIOD_WIDTHS[isCalendarYear ? 'calendarYear' : 'splitYear'];
+  const figureWidth = Math.max(MIN_FIGURE_WIDTH, (tableWidth - periodWidth) / columns.length - CELL_GAP);
+  // The first month is included because its debt exceeds that of every year's end.
   const formatAmount = selectFittingFormat(
-    yearlyRows.flatMap((row) => columns.map(({ key }) => row.values[key])),
-    figureWidth / (CHARACTER_WIDTH * fontScale),
+    [...yearlyRows, ...schedule.createMonthlyRows({ firstMonth: 1, lastMonth: 1 })].flatMap((row) =>
+      columns.map(({ key }) => row.values[key]),
+    ),
+    figureWidth / CHARACTER_WIDTH,
     formatter,
   );
   const tableColumns: TableColumn[] = [
@@ -69,7 +79,7 @@ export const ScheduleTable = memo(function ScheduleTable(props: ScheduleTablePro
       </AppText>
       {range(0, yearlyRows.length, YEARS_PER_BLOCK).map((firstIndex) => (
         <DividedList key={firstIndex}>
-          <TableHeader columns={tableColumns} />
+          <TableHeader columns={tableColumns.map(wrapLongTitle)} />
           {yearlyRows.slice(firstIndex, firstIndex + YEARS_PER_BLOCK).map((row) => (
             <YearRows
               key={row.firstMonth}

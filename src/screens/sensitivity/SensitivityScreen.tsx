@@ -1,8 +1,7 @@
 import { useMemo, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
-import { PillSelector } from '../../components/common/Selectors';
+import { SegmentedControl } from '../../components/common/Selectors';
 import { PanelSection, ResultBody } from '../../components/results/ResultLayout';
 import { calculateEndNetWorth, DEBT_FIRST_SPLIT_PCT, INVEST_FIRST_SPLIT_PCT } from '../../engine';
 import { sensitivityText as text } from '../../locales/en/sensitivity';
@@ -19,11 +18,12 @@ import { RerunPrompt } from '../results/RerunPrompt';
 import { RunDetailScreen } from '../results/RunDetailScreen';
 import { StrategyHeadline } from '../results/StrategyHeadline';
 import { TodaysMoneyCard } from '../results/TodaysMoneyCard';
+import { useCardWidth } from '../results/useCardWidth';
 import { type RunProps, useRunReport } from '../results/useRunReport';
 import { SensitivityCard } from './SensitivityCard';
 
-/** Below this window width, at normal text size, five columns of figures do not fit. */
-const MIN_FIVE_COLUMN_WIDTH = 360;
+/** Below this card width, five columns of figures do not fit. */
+const MIN_FIVE_COLUMN_WIDTH = 290;
 
 export function SensitivityScreen({ route }: ScreenProps<'Sensitivity'>) {
   return <RunDetailScreen scenarioId={route.params.scenarioId} title={text.title} Body={SensitivityBody} />;
@@ -40,8 +40,7 @@ function listNotes({ loan, tax }: ScenarioContent, columnAxis: ColumnAxis, isTax
 function SensitivityBody({ detail, run }: RunProps) {
   const report = useRunReport({ detail, run });
   const { inputs, moneyBasis, formatter, isStale } = report;
-  const { width, fontScale } = useWindowDimensions();
-  const columnCount = width / fontScale < MIN_FIVE_COLUMN_WIDTH ? 3 : 5;
+  const columnCount = useCardWidth() < MIN_FIVE_COLUMN_WIDTH ? 3 : 5;
   const isTaxRelevant = doesTaxRateMatter(run.content, columnCount);
   const [columnAxis, setColumnAxis] = useState<ColumnAxis>(isTaxRelevant ? 'taxRate' : 'loanRate');
 
@@ -60,21 +59,19 @@ function SensitivityBody({ detail, run }: RunProps) {
   );
 
   const panel = (
-    <>
-      <PanelSection>
-        {isStale && <RerunPrompt detail={detail} />}
-        <StrategyHeadline
-          headline={createHeadlineText(ownResults, inputs, moneyBasis, formatter)}
-          isStale={isStale}
-        />
-      </PanelSection>
-      <PillSelector
+    <PanelSection>
+      {isStale && <RerunPrompt detail={detail} />}
+      <StrategyHeadline
+        headline={createHeadlineText(ownResults, inputs, moneyBasis, formatter)}
+        isStale={isStale}
+      />
+      <SegmentedControl
         label={text.axisLabel}
         options={COLUMN_AXES.map((value) => ({ value, label: text.axes[value] }))}
         value={columnAxis}
         onChange={setColumnAxis}
       />
-    </>
+    </PanelSection>
   );
 
   return (

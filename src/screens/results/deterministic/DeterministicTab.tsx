@@ -1,10 +1,10 @@
-import { memo, useMemo } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 
+import { Button } from '../../../components/common/Button';
 import { PanelSection, ResultBody } from '../../../components/results/ResultLayout';
 import { resultsText as text } from '../../../locales/en/results';
-import { createHeadlineText } from '../../../reports/headlineText';
-import { calculateSavingsBaseline, createStrategyNotes } from '../../../reports/strategyNotes';
-import { createStrategyRows } from '../../../reports/strategyRows';
+import { createHeadlineText, lacksSpareCash } from '../../../reports/headlineText';
 import { RerunPrompt } from '../RerunPrompt';
 import { StrategyHeadline } from '../StrategyHeadline';
 import { TodaysMoneyCard } from '../TodaysMoneyCard';
@@ -13,10 +13,11 @@ import { BasisCard } from './BasisCard';
 import { BreakEvenCard } from './BreakEvenCard';
 import { CurrentLawLine } from './CurrentLawLine';
 import { DetailLinks } from './DetailLinks';
+import { GrowOnlyView } from './GrowOnlyView';
 import { InterestAndGainsCard } from './InterestAndGainsCard';
 import { MoreStrategiesRow } from './MoreStrategiesRow';
 import { ResultChart } from './ResultChart';
-import { StrategyCard } from './StrategyCard';
+import { StrategyCards } from './StrategyCards';
 import { TrialBar } from './TrialBar';
 import { useReturnTrial } from './useReturnTrial';
 
@@ -29,7 +30,7 @@ export function DeterministicTab({ detail, run }: RunProps) {
 
   return (
     <>
-      <ResultBody panel={<SummaryPanel detail={detail} run={run} report={report} />}>
+      <ResultBody panel={<SummaryPanel detail={detail} run={run} report={report} isTrial={isTrial} />}>
         <BreakEvenCard report={savedReport} returnPct={returnPct} onTryReturn={tryReturn} />
         <FigureCards detail={detail} run={run} report={report} />
         <DetailLinks
@@ -43,37 +44,46 @@ export function DeterministicTab({ detail, run }: RunProps) {
 }
 
 // Both sections are memoised, so a slider step renders them only in the deferred pass.
-const SummaryPanel = memo(function SummaryPanel({ detail, run, report }: SectionProps) {
+const SummaryPanel = memo(function SummaryPanel({
+  detail,
+  run,
+  report,
+  isTrial,
+}: SectionProps & { isTrial: boolean }) {
+  const navigation = useNavigation();
   const { results, inputs, moneyBasis, formatter, isStale } = report;
   return (
     <>
-      <PanelSection>
-        {isStale && <RerunPrompt detail={detail} />}
-        <StrategyHeadline
-          headline={createHeadlineText(results, inputs, moneyBasis, formatter)}
-          isStale={isStale}
-        />
-        <CurrentLawLine detail={detail} run={run} report={report} />
-      </PanelSection>
+      <GrowOnlyView isActive={isTrial}>
+        <PanelSection>
+          {isStale && <RerunPrompt detail={detail} />}
+          <StrategyHeadline
+            headline={createHeadlineText(results, inputs, moneyBasis, formatter)}
+            isStale={isStale}
+          />
+          {lacksSpareCash(inputs) && !isStale && (
+            <Button
+              label={text.addSpareCash}
+              variant="secondary"
+              icon="add"
+              isCompact
+              onPress={() => navigation.navigate('Editor', { scenarioId: detail.id })}
+            />
+          )}
+          <CurrentLawLine detail={detail} run={run} report={report} />
+        </PanelSection>
+      </GrowOnlyView>
       <ResultChart report={report} />
     </>
   );
 });
 
 const FigureCards = memo(function FigureCards({ detail, run, report }: SectionProps) {
-  const { results, inputs, moneyBasis, formatter } = report;
-  const baseline = useMemo(() => calculateSavingsBaseline(run.inputs), [run.inputs]);
+  const { results, inputs } = report;
   return (
     <>
       <TodaysMoneyCard inflationPct={inputs.inflationPct} note={text.totalsStayAsPaid} />
-      {createStrategyRows(results, inputs, moneyBasis, formatter).map((row, index) => (
-        <StrategyCard
-          key={row.debtSplitPct}
-          row={row}
-          notes={createStrategyNotes(results[index], { ...report, baseline })}
-          report={report}
-        />
-      ))}
+      <StrategyCards report={report} savedInputs={run.inputs} />
       <MoreStrategiesRow
         scenarioId={detail.id}
         shownCount={results.length}

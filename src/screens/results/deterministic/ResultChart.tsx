@@ -40,9 +40,10 @@ export function ResultChart({ report }: { report: RunReport }) {
     (splitPct) => splitPct === hybridPct || !hybridsPct.includes(splitPct),
   );
 
-  const seriesList = createResultSeries(mode, results, moneyBasis).filter(({ debtSplitPct }) =>
-    shownSplitsPct.includes(debtSplitPct),
-  );
+  const isShown = ({ debtSplitPct }: { debtSplitPct: number }) => shownSplitsPct.includes(debtSplitPct);
+  // The first result is the baseline of a difference, even when it is a hybrid that is not shown.
+  const neededResults = results.filter((result, index) => index === 0 || isShown(result));
+  const seriesList = createResultSeries(mode, neededResults, moneyBasis).filter(isShown);
   const lastMonth = horizonYears * MONTHS_PER_YEAR;
   const filledSeries = greatest(
     seriesList.filter(({ stroke }) => stroke === 'solid'),

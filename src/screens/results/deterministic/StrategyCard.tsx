@@ -4,6 +4,7 @@ import { StrategyMarker } from '../../../components/charts/SeriesMarker';
 import { AppText, FigureText } from '../../../components/common/AppText';
 import { Card, Divider } from '../../../components/common/Card';
 import type { IconName } from '../../../components/common/Icon';
+import { ValueRow } from '../../../components/common/Rows';
 import { StatisticRow } from '../../../components/common/StatisticRow';
 import { resultsText } from '../../../locales/en/results';
 import { strategyRowText } from '../../../locales/en/resultsReport';
@@ -25,9 +26,15 @@ const NOTE_ICONS: Record<StrategyNoteKind, IconName> = {
   capDiverted: 'return-down-forward-outline',
 };
 
-type StrategyCardProps = { row: StrategyRow; notes: StrategyNote[]; report: RunReport };
+type StrategyCardProps = {
+  row: StrategyRow;
+  notes: StrategyNote[];
+  report: RunReport;
+  /** Puts each statistic on its own line. */
+  isStacked: boolean;
+};
 
-export function StrategyCard({ row, notes, report: { moneyBasis, isStale } }: StrategyCardProps) {
+export function StrategyCard({ row, notes, isStacked, report: { moneyBasis, isStale } }: StrategyCardProps) {
   const { isTodaysMoney, endMonthLabel } = moneyBasis;
   const statistics = [
     { label: strategyRowText.debtFree, value: row.debtFree.text },
@@ -60,11 +67,19 @@ export function StrategyCard({ row, notes, report: { moneyBasis, isStale } }: St
         </FigureText>
       </View>
       <Divider />
-      <StatisticRow statistics={statistics} isStale={isStale} />
+      {isStacked ? (
+        <View style={styles.lines}>
+          {statistics.map((statistic) => (
+            <ValueRow key={statistic.label} {...statistic} isStale={isStale} />
+          ))}
+        </View>
+      ) : (
+        <StatisticRow statistics={statistics} isStale={isStale} />
+      )}
       {notes.length > 0 && (
         <>
           <Divider />
-          <View style={styles.notes}>
+          <View style={styles.lines}>
             {notes.map((note) => (
               <IconNote key={note.kind} icon={NOTE_ICONS[note.kind]} text={note.text} />
             ))}
@@ -75,4 +90,4 @@ export function StrategyCard({ row, notes, report: { moneyBasis, isStale } }: St
   );
 }
 
-const styles = StyleSheet.create({ notes: { gap: 8 } });
+const styles = StyleSheet.create({ lines: { gap: 8 } });
