@@ -4,6 +4,7 @@ import { isDisplayedTie } from '../scenario/headline';
 import { selectUnlockedResults } from '../scenario/strategies';
 import type { SimulationRun } from '../scenario/types';
 import type { Formatter } from '../utils/formatter';
+import { describeInevitableTie } from './headlineText';
 import type { MoneyBasis } from './moneyBasis';
 
 type Run = Pick<SimulationRun, 'content' | 'inputs' | 'result'>;
@@ -15,13 +16,19 @@ export function formatShare(fraction: number, { formatPercent }: Formatter): str
   return formatPercent(fraction * 100, 0);
 }
 
-/** `figure` and `sentence` read as one line, unless `isTie`. `note` gives the margin and may be empty. */
+/** `figure` and `sentence` read as one line, unless `isTie`. `note` gives the margin or a tie's cause, if any. */
 export function createUncertaintyHeadline({ inputs, result }: Run, formatter: Formatter) {
   const text = uncertaintyText.headline;
   const count = formatter.formatNumber(result.simulationCount);
   const hasVolatility = inputs.investment.volatilityPct > 0;
   const isTie = result.tieProbability === 1 || (!hasVolatility && isDisplayedTie(result.difference.p50));
-  if (isTie) return { isTie, figure: text.tieFigure, sentence: text.tieSentence(count), note: '' };
+  if (isTie)
+    return {
+      isTie,
+      figure: text.tieFigure,
+      sentence: text.tieSentence(count),
+      note: describeInevitableTie(inputs) ?? '',
+    };
 
   const notes = [
     hasVolatility ? text.margin(formatter.formatNumber(result.samplingMargin * 100, 1)) : text.zeroVolatility,

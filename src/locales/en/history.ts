@@ -2,8 +2,9 @@ export const historyText = {
   locked: {
     title: 'Replay real markets',
     body: 'Premium runs your scenario from every start month of US share history since 1871.',
+    exampleReturns: () => 'the returns of the time',
   },
-  progress: 'Replaying every start date',
+  progress: 'Replaying history',
   cancelled: { title: 'Replay cancelled', body: 'Run it again to see every start date since 1871.' },
   failed: { title: 'Couldn’t replay history', body: 'Your scenario is unchanged.' },
   restart: 'Replay history',
@@ -14,8 +15,8 @@ export const historyText = {
     note: 'US shares. The past is no forecast.',
   },
   chart: {
-    caption: (duration: string, basis: string) =>
-      `Invest first minus pay debt first after ${duration}, by start date, ${basis}. Tap to choose a date.`,
+    caption: (duration: string, basis: string, month: string) =>
+      `Invest first minus pay debt first after ${duration}, by start date, ${basis}. Dotted: ${month}. Tap to choose another.`,
     exampleCaption: 'Invest first minus pay debt first, by start date.',
     summary: (lowest: string, highest: string) =>
       `Invest first minus pay debt first, by start date: from ${lowest} to ${highest}.`,

@@ -12,7 +12,7 @@ export const splitsText = {
     label: 'Share of spare cash to debt',
     toDebt: (share: string) => `${share} to debt`,
     invested: (share: string) => `${share} invested`,
-    perMonth: (amount: string) => `${amount} a month`,
+    perMonth: (amount: string) => `${amount} a\u00A0month`,
   },
   actions: {
     add: 'Add to scenario',
@@ -27,7 +27,8 @@ export const splitsText = {
     debtFree: 'Debt-free',
     netWorth: 'Net worth',
     difference: 'vs highest',
-    noDifference: 'Highest',
+    highest: 'Highest',
+    tie: 'Level',
     noDebt: 'No debt',
     afterHorizon: 'Not yet',
     lockedRow: (share: string) => `${share} to debt, locked, Premium`,

@@ -7,8 +7,9 @@ export const uncertaintyText = {
     body: 'Returns are never steady. Premium runs your scenario through up to 5,000 simulated markets.',
     action: 'Unlock with Premium',
     exampleBadge: 'Example, not your figures',
-    exampleInputs: (loan: string, rate: string, surplus: string, expectedReturn: string) =>
-      `A ${loan} loan at ${rate}, ${surplus} spare a month, a ${expectedReturn} expected return and no tax.`,
+    exampleInputs: (loan: string, rate: string, surplus: string, returns: string) =>
+      `A ${loan} loan at ${rate}, ${surplus} spare a month, no tax and ${returns}.`,
+    exampleReturns: (expectedReturn: string) => `a ${expectedReturn} expected return`,
   },
   firstRun: {
     title: 'What if returns vary?',
@@ -31,9 +32,9 @@ export const uncertaintyText = {
     action: 'Add',
   },
   medianBelowMean: {
-    title: 'Why does this differ from the steady view?',
+    title: 'Why does Deterministic differ?',
     body: (amount: string) =>
-      `With a steady return invest first ends ${amount} higher, but that is close to an average, which a few very strong markets pull above the middle outcome.`,
+      `With a steady return, invest first ends ${amount} higher, but that is close to an average, which a few very strong markets pull above the middle outcome.`,
     action: 'Read why the middle is lower',
   },
   fan: {
@@ -66,7 +67,7 @@ export const uncertaintyText = {
     highest: 'Highest tenth',
     level: 'Level',
     note: (basis: string) => `Both strategies meet the same market in each simulation. Amounts are ${basis}.`,
-    describeTail: (gap: string) => `In 1 simulation in 10, invest first ends ${gap}.`,
+    describeTail: (gap: string) => `In 1 of every 10 simulations, invest first ends ${gap}.`,
     atLeastBehind: (amount: string) => `at least ${amount} behind pay debt first`,
     atMostBehind: (amount: string) => `no more than ${amount} behind pay debt first`,
     atLeastAhead: (amount: string) => `at least ${amount} ahead of pay debt first`,

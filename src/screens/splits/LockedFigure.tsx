@@ -1,10 +1,10 @@
-import { type DimensionValue, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createThemedStyles } from '../../styles/theme';
 import { RADII } from '../../styles/tokens';
 
 /** Stands where a locked figure would be, at the height of one line of body text. */
-export function LockedFigure({ width }: { width: DimensionValue }) {
+export function LockedFigure({ width }: { width: number }) {
   return <View style={[useStyles().bar, { width }]} />;
 }
 

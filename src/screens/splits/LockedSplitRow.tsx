@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
+import type { TableColumn } from '../../components/common/Table';
 import { Touchable } from '../../components/common/Touchable';
 import { splitsText } from '../../locales/en/splits';
 import { createThemedStyles } from '../../styles/theme';
-import type { TableColumn } from '../../components/common/Table';
 import { LockedFigure } from './LockedFigure';
 
 type LockedSplitRowProps = { columns: TableColumn[]; share: string; isHighlighted: boolean };

@@ -1,19 +1,17 @@
 import { useCallback, useState } from 'react';
 
 import { LoadingState } from '../../components/common/EmptyState';
-import { RowGroup } from '../../components/common/Rows';
 import { PanelSection, ResultBody } from '../../components/results/ResultLayout';
-import { StaleNotice } from '../../components/results/StaleNotice';
-import { TodaysMoneySwitch } from '../../components/results/TodaysMoneySwitch';
 import { calculateProjectionsInChunks, type RunOptions } from '../../engine';
 import { useChunkedRun } from '../../hooks/useChunkedRun';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useMoneyBasis } from '../../hooks/useMoneyBasis';
-import { useRunScenario } from '../../hooks/useRunScenario';
 import { usePlanAllowances } from '../../hooks/useStores';
 import { isRunStale } from '../../scenario/runs';
-import type { DeterministicRun, ScenarioDetail } from '../../scenario/types';
 import { DEFAULT_SIMULATION_COUNT } from '../../stores/simulationStore';
+import { RerunPrompt } from '../results/RerunPrompt';
+import { TodaysMoneyCard } from '../results/TodaysMoneyCard';
+import type { RunProps } from '../results/useRunReport';
 import { RangesCard } from './RangesCard';
 import { SplitActions } from './SplitActions';
 import { listComparedSplits } from './splitChanges';
@@ -25,7 +23,7 @@ import { SplitsTable } from './SplitsTable';
 const EVEN_SPLIT_PCT = 50;
 
 /** Every split on the inputs of `run`. Give it `run.inputsHash` as its key. */
-export function SplitComparison({ detail, run }: { detail: ScenarioDetail; run: DeterministicRun }) {
+export function SplitComparison({ detail, run }: RunProps) {
   const { strategies } = detail.content;
   // Saving a split replaces `run` with an equal one. These keep their identity, so nothing is recalculated.
   const [inputs] = useState(run.inputs);
@@ -33,7 +31,6 @@ export function SplitComparison({ detail, run }: { detail: ScenarioDetail; run: 
   const [selectedSplitPct, setSelectedSplitPct] = useState(strategies.hybridSplitsPct[0] ?? EVEN_SPLIT_PCT);
 
   const { maxHybridCount, canSimulate } = usePlanAllowances();
-  const { runScenario, isRunning } = useRunScenario(detail);
   const formatter = useFormatter(run.content.currency);
   const basis = useMoneyBasis(inputs);
   const { result: projections } = useChunkedRun(
@@ -52,7 +49,7 @@ export function SplitComparison({ detail, run }: { detail: ScenarioDetail; run: 
 
   const panel = (
     <PanelSection>
-      {isStale && <StaleNotice onRerun={runScenario} isRunning={isRunning} />}
+      {isStale && <RerunPrompt detail={detail} />}
       <SplitHeadline {...display} figures={selectedRow.figures} />
       <SplitSlider {...display} {...selection} isLocked={selectedRow.figures === null} />
       <SplitActions detail={detail} row={selectedRow} />
@@ -72,9 +69,7 @@ export function SplitComparison({ detail, run }: { detail: ScenarioDetail; run: 
           isLocked={!canSimulate}
         />
       )}
-      <RowGroup>
-        <TodaysMoneySwitch inflationPct={inputs.inflationPct} />
-      </RowGroup>
+      <TodaysMoneyCard inflationPct={inputs.inflationPct} />
     </ResultBody>
   );
 }

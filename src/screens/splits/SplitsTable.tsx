@@ -4,6 +4,7 @@ import { StrategyMarker } from '../../components/charts/SeriesMarker';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { TableHeader, TableRow } from '../../components/common/Table';
+import { StackedTableRow, useShouldStackTable } from '../../components/results/StackedTableRow';
 import { splitsText } from '../../locales/en/splits';
 import { formatModelMonth } from '../../reports/timeAxis';
 import { isDisplayedTie } from '../../scenario/headline';
@@ -28,6 +29,11 @@ export function SplitsTable(props: DisplayProps & SelectionProps & { rows: Split
   );
   const formatNetWorth = fitsWholeAmounts ? formatter.formatMoney : formatter.formatCompactMoney;
 
+  const highestRows = rows.filter(({ figures }) =>
+    isDisplayedTie(figures?.differenceFromHighest ?? Infinity),
+  );
+  const highestLabel = highestRows.length > 1 ? text.tie : text.highest;
+
   function formatDebtFreeDate(debtFreeMonth: number | null): string {
     if (debtFreeMonth === null) return text.afterHorizon;
     return debtFreeMonth === 0 ? text.noDebt : formatModelMonth(inputs.startYearMonth, debtFreeMonth);
@@ -36,8 +42,12 @@ export function SplitsTable(props: DisplayProps & SelectionProps & { rows: Split
   function formatFigures({ debtFreeMonth, endNetWorth, differenceFromHighest }: SplitFigures): string[] {
     const cells = [formatDebtFreeDate(debtFreeMonth), formatNetWorth(endNetWorth)];
     if (differenceFromHighest === null) return cells;
-    const isHighest = isDisplayedTie(differenceFromHighest);
-    return [...cells, isHighest ? text.noDifference : formatter.formatCompactMoney(differenceFromHighest)];
+    return [
+      ...cells,
+      isDisplayedTie(differenceFromHighest)
+        ? highestLabel
+        : formatter.formatCompactMoney(differenceFromHighest),
+    ];
   }
 
   const cellsByRow = rows.map(({ debtSplitPct, figures }) => [
@@ -50,17 +60,19 @@ export function SplitsTable(props: DisplayProps & SelectionProps & { rows: Split
     title,
     flex: Math.max(MIN_COLUMN_FLEX, ...cellsByRow.map((cells) => cells[index]?.length ?? 0)),
   }));
+  const isStacked = useShouldStackTable(columns);
+  const Row = isStacked ? StackedTableRow : TableRow;
 
   return (
     <Card style={styles.card}>
       <View>
-        <TableHeader columns={columns} />
+        <TableHeader columns={isStacked ? columns.slice(0, 1) : columns} />
         {rows.map(({ debtSplitPct, figures, isInScenario }, rowIndex) => {
           const cells = cellsByRow[rowIndex];
           const rowProps = { columns, isHighlighted: debtSplitPct === selectedSplitPct };
           if (!figures) return <LockedSplitRow key={debtSplitPct} {...rowProps} share={cells[0]} />;
           return (
-            <TableRow
+            <Row
               key={debtSplitPct}
               {...rowProps}
               cells={cells}

@@ -16,7 +16,7 @@ import type { ExampleScenario } from './exampleScenario';
 
 type LockedViewProps = {
   feature: PremiumFeature;
-  text: { title: string; body: string };
+  text: { title: string; body: string; exampleReturns(expectedReturn: string): string };
   viewSelector: ReactNode;
   example: ExampleScenario;
   /** Undefined until the engine has computed it. */
@@ -69,7 +69,7 @@ export function LockedView({
             formatMoney(loan.balance),
             formatPercent(loan.annualRatePct),
             formatMoney(cashFlow.monthlySurplus),
-            formatPercent(investment.expectedReturnPct),
+            text.exampleReturns(formatPercent(investment.expectedReturnPct)),
           )}
         </AppText>
         {exampleResult ?? <LoadingState />}

@@ -42,9 +42,8 @@ export function DifferenceChart({ replay, basis, formatter, selection, inset }: 
     return { windowIndices: indices, values: differences.map(basis.convertEndBalance) };
   }, [replay, basis]);
 
-  const formatStartDate = (windowIndex: number) => formatYearMonth(getWindowYearMonth(replay, windowIndex));
   const getReadout = (index: number) => ({
-    title: formatStartDate(windowIndices[index]),
+    title: formatYearMonth(getWindowYearMonth(replay, windowIndices[index])),
     rows: [{ label: historyText.chart.difference, values: [formatSignedMoney(values[index])] }],
   });
 
@@ -58,14 +57,7 @@ export function DifferenceChart({ replay, basis, formatter, selection, inset }: 
         { key: 'difference', values, color: 'investFirst', shape: 'circle', stroke: 'thin', hasFill: true },
       ]}
       maxPointCount={values.length}
-      annotations={
-        selection && [
-          {
-            index: bisectCenter(windowIndices, selection.windowIndex),
-            label: formatStartDate(selection.windowIndex),
-          },
-        ]
-      }
+      annotations={selection && [{ index: bisectCenter(windowIndices, selection.windowIndex), label: '' }]}
       xTicks={createStartYearTicks(replay)}
       formatValue={formatSignedCompactMoney}
       cursor={{

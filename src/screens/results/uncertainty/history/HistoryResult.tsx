@@ -1,12 +1,13 @@
 import { useState } from 'react';
 
-import { RowGroup } from '../../../../components/common/Rows';
 import { PanelSection, ResultBody } from '../../../../components/results/ResultLayout';
-import { TodaysMoneySwitch } from '../../../../components/results/TodaysMoneySwitch';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useMoneyBasis } from '../../../../hooks/useMoneyBasis';
 import { commonText } from '../../../../locales/en/common';
 import { historyText } from '../../../../locales/en/history';
+import { isDisplayedTie } from '../../../../scenario/headline';
+import { formatYearMonth } from '../../../../utils/dates';
+import { TodaysMoneyCard } from '../../TodaysMoneyCard';
 import { ChartCaption } from '../ChartCaption';
 import type { UncertaintyViewProps } from '../types';
 import { CaveatsCard } from './CaveatsCard';
@@ -14,7 +15,7 @@ import { DifferenceChart } from './DifferenceChart';
 import { HistoryHeadline } from './HistoryHeadline';
 import { NotableStartDates } from './NotableStartDates';
 import { PathCard } from './PathCard';
-import type { HistoryReplay } from './useHistoryReplay';
+import { getWindowYearMonth, type HistoryReplay } from './useHistoryReplay';
 
 export function HistoryResult({
   detail,
@@ -26,16 +27,13 @@ export function HistoryResult({
   const basis = useMoneyBasis(inputs);
   const [windowIndex, setWindowIndex] = useState(replay.medianWindowIndex);
   const figureProps = { replay, basis, formatter };
+  const startDate = formatYearMonth(getWindowYearMonth(replay, windowIndex));
 
-  const panel = (
+  const differencesByStartDate = (
     <>
-      {viewSelector}
-      <PanelSection>
-        <HistoryHeadline replay={replay} />
-      </PanelSection>
       <DifferenceChart {...figureProps} selection={{ windowIndex, onChange: setWindowIndex }} />
       <ChartCaption>
-        {historyText.chart.caption(commonText.years(inputs.horizonYears), basis.label)}
+        {historyText.chart.caption(commonText.years(inputs.horizonYears), basis.label, startDate)}
       </ChartCaption>
       <PanelSection>
         <NotableStartDates
@@ -50,13 +48,21 @@ export function HistoryResult({
     </>
   );
 
+  const panel = (
+    <>
+      {viewSelector}
+      <PanelSection>
+        <HistoryHeadline replay={replay} />
+      </PanelSection>
+      {!replay.differences.every(isDisplayedTie) && differencesByStartDate}
+    </>
+  );
+
   return (
     <ResultBody panel={panel}>
       <PathCard {...figureProps} inputs={inputs} windowIndex={windowIndex} onSelect={setWindowIndex} />
       <CaveatsCard />
-      <RowGroup>
-        <TodaysMoneySwitch inflationPct={inputs.inflationPct} />
-      </RowGroup>
+      <TodaysMoneyCard inflationPct={inputs.inflationPct} />
     </ResultBody>
   );
 }

@@ -4,9 +4,10 @@ import { StrategyMarker } from '../../../../components/charts/SeriesMarker';
 import { AppText } from '../../../../components/common/AppText';
 import { Card } from '../../../../components/common/Card';
 import { TableHeader, TableRow } from '../../../../components/common/Table';
+import { StackedTableRow, useShouldStackTable } from '../../../../components/results/StackedTableRow';
 import type { createPercentileTable } from '../../../../reports/uncertaintyRows';
 
-/** Columns share the width in proportion to their longest text, in characters. A name may wrap. */
+/** Columns share the width in proportion to their longest text, in characters. */
 const NAME_COLUMN_FLEX = 13;
 const MIN_FIGURE_FLEX = 6;
 
@@ -19,14 +20,16 @@ export function PercentileCard({ table: { title, columnTitles, rows, note }, isS
     title: columnTitle,
     flex: index === 0 ? NAME_COLUMN_FLEX : figureFlex,
   }));
-  const stackedColumns = columns.map((column) => ({ ...column, title: column.title.replace(' ', '\n') }));
+  const isStacked = useShouldStackTable(columns);
+  const Row = isStacked ? StackedTableRow : TableRow;
+  const twoLineColumns = columns.map((column) => ({ ...column, title: column.title.replace(' ', '\n') }));
 
   return (
     <Card title={title}>
       <View>
-        <TableHeader columns={stackedColumns} />
+        {!isStacked && <TableHeader columns={twoLineColumns} />}
         {rows.map(({ debtSplitPct, cells }) => (
-          <TableRow
+          <Row
             key={debtSplitPct}
             columns={columns}
             cells={cells}

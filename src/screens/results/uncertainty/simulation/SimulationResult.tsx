@@ -1,9 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
-import { RowGroup } from '../../../../components/common/Rows';
 import { PillSelector } from '../../../../components/common/Selectors';
 import { PanelSection, ResultBody } from '../../../../components/results/ResultLayout';
-import { TodaysMoneySwitch } from '../../../../components/results/TodaysMoneySwitch';
 import { DEBT_FIRST_SPLIT_PCT, INVEST_FIRST_SPLIT_PCT } from '../../../../engine';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useMoneyBasis } from '../../../../hooks/useMoneyBasis';
@@ -13,6 +11,7 @@ import { uncertaintyText } from '../../../../locales/en/uncertainty';
 import { createPercentileTable, createTailRows } from '../../../../reports/uncertaintyRows';
 import { selectUnlockedResults } from '../../../../scenario/strategies';
 import type { SimulationRun } from '../../../../scenario/types';
+import { TodaysMoneyCard } from '../../TodaysMoneyCard';
 import { FanChart } from './FanChart';
 import { MedianBelowMeanCard } from './MedianBelowMeanCard';
 import { PercentileCard } from './PercentileCard';
@@ -43,6 +42,11 @@ export function SimulationResult({ run, isStale, panelHeader, children }: Simula
     selected?.debtSplitPct === DEBT_FIRST_SPLIT_PCT ? INVEST_FIRST_SPLIT_PCT : DEBT_FIRST_SPLIT_PCT,
   );
 
+  // Reversed, so that the default selection is in view however many hybrids there are.
+  const strategyOptions = strategies
+    .map(({ debtSplitPct }) => ({ value: debtSplitPct, label: getStrategyName(debtSplitPct) }))
+    .reverse();
+
   const panel = (
     <>
       {panelHeader}
@@ -60,10 +64,7 @@ export function SimulationResult({ run, isStale, panelHeader, children }: Simula
         >
           <PillSelector
             label={uncertaintyText.fan.selectorLabel}
-            options={strategies.map(({ debtSplitPct }) => ({
-              value: debtSplitPct,
-              label: getStrategyName(debtSplitPct),
-            }))}
+            options={strategyOptions}
             value={selected.debtSplitPct}
             onChange={setSelectedSplitPct}
           />
@@ -81,9 +82,7 @@ export function SimulationResult({ run, isStale, panelHeader, children }: Simula
       />
       <TailsCard rows={createTailRows(run, basis, formatter)} basisLabel={basis.label} isStale={isStale} />
       {children}
-      <RowGroup>
-        <TodaysMoneySwitch inflationPct={run.inputs.inflationPct} />
-      </RowGroup>
+      <TodaysMoneyCard inflationPct={run.inputs.inflationPct} />
     </ResultBody>
   );
 }
