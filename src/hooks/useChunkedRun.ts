@@ -10,8 +10,6 @@ type Outcome<Result> = {
   result?: Result;
 };
 
-export type ChunkedRun<Result> = ReturnType<typeof useChunkedRun<Result>>;
-
 /**
  * Runs `calculate` once, and again whenever its identity changes, so pass a memoised function, or null to
  * stay idle. A run is aborted on unmount, on a new `calculate` and by `cancelRun`.
