@@ -47,3 +47,25 @@ test('the region pages', async ({ page }) => {
     await pressControl(page, 'Back');
   }
 });
+
+test('a section opened from a help button', async ({ page }) => {
+  await openPreview(page, { seed: {} });
+  await pressControl(page, 'New scenario');
+  await pressControl(page, 'About Fees');
+  const markedSection = page.getByRole('group', { name: 'You asked about this' });
+  await expect(markedSection).toBeInViewport();
+  await captureState(page, 'learn-marked-section');
+});
+
+test('the legal pages', async ({ page }) => {
+  await openPreview(page, { seed: {} });
+  await pressControl(page, 'Settings', 'tab');
+  for (const [title, documentName] of [
+    ['Terms of use', 'terms'],
+    ['Privacy policy', 'privacy'],
+  ]) {
+    await pressControl(page, title);
+    await captureState(page, `legal-${documentName}`, { isFullLength: true });
+    await pressControl(page, 'Back');
+  }
+});
