@@ -34,7 +34,7 @@ export type WorkedExample<FigureKey extends string = string, LineKey extends str
   calculate(options: RunOptions): Promise<ExampleResult<NoInfer<FigureKey>, NoInfer<LineKey>>>;
 };
 
-export type ArticleSection = ProseSection & {
+type ArticleSection = ProseSection & {
   /** The "?" buttons that open this section. */
   topics?: HelpTopic[];
   /** Shown after the section. */

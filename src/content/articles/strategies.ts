@@ -99,7 +99,7 @@ export const strategiesArticle: Article = {
       topics: ['breakEven'],
       paragraphs: [
         'Nobody knows what investments will return, so it helps to turn the question around: what return would they need? The break-even return is the steady yearly return, before tax and fees, at which invest first and pay debt first end level.',
-        'Above it, invest first has the higher modelled net worth. Below it, pay debt first does. Tax on investments and fees push it above the loan rate, and deductible interest pulls it down. With no spare cash or no loan there may be no break-even, because the strategies do the same thing.',
+        'Above it, invest first has the higher modelled net worth. Below it, pay debt first does. Fees and tax on investments push it above the loan rate, and deductible interest pulls it down. With no spare cash or no loan there may be no break-even, because the strategies do the same thing.',
       ],
       example,
     },
