@@ -33,6 +33,12 @@ async function goBackNatively() {
   await flushTasks();
 }
 
+/** The tab navigator updates its state 32 ms after mounting, which must fall inside act(). */
+async function restartAndSettle(services) {
+  await restartApp(services);
+  await act(() => new Promise((resolve) => setTimeout(resolve, 100)));
+}
+
 async function readStoredDraft(services) {
   const [row] = await services.storage.queryRows("SELECT value FROM appState WHERE key = 'editorDraft'");
   return row ? JSON.parse(row.value) : null;
@@ -104,7 +110,7 @@ describe('the draft', () => {
     await enterText('Interest rate', '45');
     await changeAppState('background');
 
-    await restartApp(services);
+    await restartAndSettle(services);
 
     expect(screen.getByLabelText('Interest rate')).toHaveDisplayValue('45');
     expect(screen.getByText('Your unsaved changes were restored')).toBeOnTheScreen();
@@ -121,7 +127,7 @@ describe('the draft', () => {
   it('of a saved scenario updates that scenario once restored', async () => {
     const services = await launchChangedEditor();
     await changeAppState('background');
-    await restartApp(services);
+    await restartAndSettle(services);
 
     await runScenario();
 
@@ -136,7 +142,7 @@ describe('the draft', () => {
     await changeAppState('background');
     await saveScenario();
 
-    await restartApp(services);
+    await restartAndSettle(services);
 
     expect(screen.getByText('1 of 3 free scenarios saved')).toBeOnTheScreen();
   });
@@ -158,7 +164,7 @@ describe('the draft', () => {
       `UPDATE appState SET value = json_set(value, '$.formValues.lumpSums', 7) WHERE key = 'editorDraft'`,
     );
 
-    await restartApp(services);
+    await restartAndSettle(services);
 
     expect(await screen.findByLabelText('Balance')).toHaveDisplayValue('520,000');
     expect(await readStoredDraft(services)).toBeNull();

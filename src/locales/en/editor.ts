@@ -90,6 +90,10 @@ export const editorText = {
     typedRate: 'My own rate',
     bandDetail: (rate: string) => `${rate} marginal rate`,
     bandDetailWithGains: (rate: string, gainsRate: string) => `${rate} marginal rate, ${gainsRate} on gains`,
+    marginalRateHints: {
+      CA: 'The bands are federal only. Type your combined rate to include your province.',
+      US: 'The bands are federal only.',
+    } as Partial<Record<Region, string>>,
     deductibleDetail: 'Saves tax at your marginal rate',
     creditUnit: 'points off your rate',
     ratesPending: 'Check the rates above to see what they amount to',

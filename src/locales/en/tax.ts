@@ -18,7 +18,7 @@ export const regionOmissions: Record<Region, string> = {
 export const taxScheduleNames: Record<TaxScheduleId, string> = {
   AU: 'Taxable income, Medicare levy included',
   UK: 'Income, outside Scotland',
-  'UK-scotland': 'Income after the personal allowance, Scotland',
+  'UK-scotland': 'Income after allowance, Scotland',
   'US-single': 'Federal taxable income, single',
   'US-joint': 'Federal taxable income, filing jointly',
   NZ: 'Taxable income',

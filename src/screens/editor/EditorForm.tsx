@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { Platform, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { Screen } from '../../components/common/Screen';
@@ -42,7 +42,7 @@ export function EditorForm(source: EditorSource) {
           ref={scrollRef}
           bottomOffset={getKeyboardClearance(fontScale)}
           keyboardShouldPersistTaps="handled"
-          keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
+          keyboardDismissMode="interactive"
           onScroll={sectionScroll.updateActiveSection}
           onScrollBeginDrag={sectionScroll.unpinSection}
         >

@@ -15,6 +15,9 @@ import { layoutStyles } from '../../styles/theme';
 import type { Formatter } from '../../utils/formatter';
 import { useEditorFormatter, useEditorState } from './editorContext';
 
+/** From here, whole units do not fit beside Run on the narrowest phone. */
+const MIN_COMPACT_AMOUNT = 1e8;
+
 /** The headline compares the two outer splits, so no other is calculated. */
 function calculateHeadline(content: ScenarioContent, maxHybridCount: number): Headline {
   const inputs = deriveScenarioInputs(content);
@@ -29,19 +32,21 @@ type HeadlineText = { caption: string; figure: string; debtSplitPct?: number; sp
 function describeHeadline(headline: Headline, formatter: Formatter): HeadlineText {
   const text = editorText.footer;
   if (headline.kind === 'tie') return { caption: text.tieCaption, figure: text.tie };
+  const isCompact = Math.abs(headline.amount) >= MIN_COMPACT_AMOUNT;
+  const amount = (isCompact ? formatter.formatCompactMoney : formatter.formatMoney)(headline.amount);
   if (headline.kind === 'single') {
     return {
       caption: text.netWorth,
-      figure: formatter.formatMoney(headline.amount),
+      figure: amount,
       debtSplitPct: headline.debtSplitPct,
     };
   }
   const strategyName = getStrategyName(headline.higherSplitPct);
   return {
     caption: text.difference(strategyName),
-    figure: formatter.formatSignedMoney(headline.amount),
+    figure: `+${amount}`,
     debtSplitPct: headline.higherSplitPct,
-    spokenSummary: text.differenceSummary(strategyName, formatter.formatMoney(headline.amount)),
+    spokenSummary: text.differenceSummary(strategyName, amount),
   };
 }
 

@@ -48,7 +48,7 @@ export function EntrySheet({
 
   const footer = isConfirmingClose ? (
     <>
-      <AppText variant="bodyStrong" role="alert" align="center">
+      <AppText variant="bodyStrong" role="alert" align="center" style={styles.question}>
         {entryText.discardQuestion}
       </AppText>
       <View style={layoutStyles.row}>
@@ -86,5 +86,6 @@ export function EntrySheet({
 
 const styles = StyleSheet.create({
   fields: { gap: SPACING.gap },
+  question: { paddingTop: SPACING.gap },
   secondary: { paddingHorizontal: SPACING.gutter },
 });

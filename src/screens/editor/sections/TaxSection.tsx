@@ -80,6 +80,7 @@ export function TaxSection() {
       <FieldRow minWidths={[120, 120]}>
         <NumberField
           name="marginalRatePct"
+          hint={text.marginalRateHints[region]}
           suffix={units.percent}
           onEdit={() => setValues({ bandId: null })}
         />
