@@ -11,7 +11,7 @@ export async function openNewScenario() {
 }
 
 /** Opens the editor from the scenario's menu in the list. */
-export async function editScenario(name) {
+async function editScenario(name) {
   await pressControl(`Options for ${name}`);
   await pressControl('Edit');
   await screen.findByLabelText('Balance');

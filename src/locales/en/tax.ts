@@ -15,7 +15,7 @@ export const regionOmissions: Record<Region, string> = {
   NONE: 'No country’s rules are applied. Nothing is taxed unless you enter your own rates.',
 };
 
-export const taxScheduleNames: Record<TaxScheduleId, string> = {
+const taxScheduleNames: Record<TaxScheduleId, string> = {
   AU: 'Taxable income, Medicare levy included',
   UK: 'Income, outside Scotland',
   'UK-scotland': 'Income after allowance, Scotland',
