@@ -40,7 +40,7 @@ describe('acceptance check 7', () => {
 
     await pressControl('New scenario');
 
-    expect(screen.getByText('The free plan saves 3 scenarios. Premium has no limit.')).toBeOnTheScreen();
+    expect(screen.getByText('The free plan saves 3 scenarios.')).toBeOnTheScreen();
     expect(await services.storage.queryRows('SELECT id FROM scenario')).toHaveLength(3);
   });
 });
@@ -87,10 +87,14 @@ describe('the offer', () => {
     expect(screen.getByRole('button', { name: BUY_YEARLY })).toBeEnabled();
   });
 
-  it('returns to the previous screen on Close', async () => {
+  it('goes back one screen on a double tap of Close', async () => {
     await openPaywall();
+    const closeButton = screen.getByRole('button', { name: 'Close' });
 
-    await pressControl('Close');
+    await act(async () => {
+      fireEvent.press(closeButton);
+      fireEvent.press(closeButton);
+    });
 
     expect(queryPaywall()).toBeNull();
     expect(getFreeBanner()).toBeOnTheScreen();
@@ -119,8 +123,10 @@ describe('buying', () => {
     const services = await openPaywall();
     const buyButton = screen.getByRole('button', { name: BUY_YEARLY });
 
-    fireEvent.press(buyButton);
-    await act(async () => fireEvent.press(buyButton));
+    await act(async () => {
+      fireEvent.press(buyButton);
+      fireEvent.press(buyButton);
+    });
     await flushTasks();
 
     expect(services.billing.getPurchaseCallCount()).toBe(1);

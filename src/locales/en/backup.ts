@@ -3,7 +3,7 @@ export const backupText = {
   scenarioCount: (count: string, isSingular: boolean) => `${count} ${isSingular ? 'scenario' : 'scenarios'}`,
   save: {
     title: 'Back up',
-    body: (scenarios: string) => `Save your ${scenarios} as a file, to keep or to move to another phone.`,
+    body: (scenarios: string) => `Save ${scenarios} as a file, to keep or to move to another phone.`,
     emptyBody: 'Once you have a scenario, you can save it as a file here.',
     action: 'Save a backup',
     fileName: (date: string) => `Sparepath backup ${date}`,
@@ -18,15 +18,15 @@ export const backupText = {
   },
   import: {
     title: 'Import',
-    body: 'Add scenarios from a backup file. You pick which ones, and nothing is overwritten.',
+    body: 'Pick scenarios to add from a backup file. Nothing is overwritten.',
     action: 'Choose a file',
     anotherAction: 'Choose another file',
     pickFailed: 'Couldn’t open your files. Please try again.',
     nothingImported: (fileName: string) => `Nothing was imported from ${fileName}`,
   },
   contentsNote: {
-    title: 'Keep the file private',
-    body: 'It holds the figures you entered, and anyone who has it can read them. Results, settings and Premium are not in it.',
+    title: 'Keep backups private',
+    body: 'Anyone with the file can read the figures you entered. It holds no results, settings or subscription.',
   },
   preview: {
     found: (scenarios: string) => `${scenarios} found`,

@@ -7,7 +7,7 @@ export const paywallText = {
   title: 'Sparepath Premium',
   tagline: 'See the range of outcomes, not just one line.',
   featureIntroductions: {
-    scenarios: `The free plan saves ${getPlanAllowances('free').maxScenarioCount} scenarios. Premium has no limit.`,
+    scenarios: `The free plan saves ${getPlanAllowances('free').maxScenarioCount} scenarios.`,
     uncertainty: 'Simulating uncertain returns is part of Premium.',
     history: 'Replaying market history is part of Premium.',
     splits: 'Comparing more than one split is part of Premium.',
@@ -16,7 +16,7 @@ export const paywallText = {
   } satisfies Record<PremiumFeature, string>,
   benefits: {
     uncertainty: 'Up to 5,000 simulated markets',
-    history: 'US share history replayed from 1871',
+    history: 'US shares replayed from 1871',
     splits: 'Every split, from 0% to 100%',
     scenarios: 'Unlimited saved scenarios',
     exports: 'CSV export and a PDF report',
@@ -30,7 +30,7 @@ export const paywallText = {
   buying: 'Waiting for the store',
   restore: 'Restore purchases',
   renewalTerms:
-    'Renews automatically until you cancel in your store account, at least a day before it renews.',
+    'Renews automatically until you cancel in your store account. Cancel at least a day before renewal.',
   terms: 'Terms of use',
   privacy: 'Privacy policy',
   unavailable: {

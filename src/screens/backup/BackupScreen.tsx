@@ -66,9 +66,6 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
             isLoading={isSharing}
             onPress={() => shareBackup(summaries.map(({ id }) => id))}
           />
-          <Notice icon="lock-closed-outline" title={contentsNote.title}>
-            {contentsNote.body}
-          </Notice>
         </ActionCard>
         <ActionCard icon="download-outline" title={importText.title} body={importText.body}>
           <Button
@@ -78,6 +75,9 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
             onPress={chooseFile}
           />
         </ActionCard>
+        <Notice icon="lock-closed-outline" title={contentsNote.title}>
+          {contentsNote.body}
+        </Notice>
       </ScrollBody>
     );
   }

@@ -30,7 +30,7 @@ export function RefusalView({ fileName, refusal, isReading, onChooseFile, onCanc
 
   return (
     <>
-      <ScrollBody bottomInset={0}>
+      <ScrollBody bottomInset={0} isCentered>
         <Card>
           <View style={styles.cause}>
             <Icon name="alert-circle-outline" size={44} color="danger" />

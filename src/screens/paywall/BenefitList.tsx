@@ -6,6 +6,7 @@ import { Icon } from '../../components/common/Icon';
 import type { PremiumFeature } from '../../config/plans';
 import { paywallText } from '../../locales/en/paywall';
 import { layoutStyles } from '../../styles/theme';
+import { useIsShortWindow } from './useIsShortWindow';
 
 const BENEFITS: { text: string; features: PremiumFeature[] }[] = [
   { text: paywallText.benefits.uncertainty, features: ['uncertainty'] },
@@ -17,13 +18,15 @@ const BENEFITS: { text: string; features: PremiumFeature[] }[] = [
 
 /** What premium includes, with the benefit that covers `feature` in bold. */
 export function BenefitList({ feature }: { feature?: PremiumFeature }) {
+  const isShort = useIsShortWindow();
+  const variant = isShort ? 'label' : 'body';
   return (
-    <Card style={styles.card}>
+    <Card style={isShort && styles.compactCard}>
       {BENEFITS.map(({ text, features }) => (
         <View key={text} style={styles.benefit}>
-          <Icon name="checkmark-circle" color="accent" />
+          <Icon name="checkmark-circle" size={isShort ? 20 : 22} color="accent" />
           <AppText
-            variant={feature && features.includes(feature) ? 'bodyStrong' : 'body'}
+            variant={feature && features.includes(feature) ? `${variant}Strong` : variant}
             style={layoutStyles.fill}
           >
             {text}
@@ -35,6 +38,6 @@ export function BenefitList({ feature }: { feature?: PremiumFeature }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 8, paddingVertical: 14 },
+  compactCard: { gap: 8, paddingVertical: 14 },
   benefit: { flexDirection: 'row', gap: 10 },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/common/AppText';
@@ -7,8 +7,9 @@ import { Icon } from '../../components/common/Icon';
 import { BottomBar } from '../../components/common/Screen';
 import { paywallText } from '../../locales/en/paywall';
 import { layoutStyles } from '../../styles/theme';
-import { SHORT_WINDOW_HEIGHT, SPACING } from '../../styles/tokens';
+import { SPACING } from '../../styles/tokens';
 import { LegalLinks } from './LegalLinks';
+import { useIsShortWindow } from './useIsShortWindow';
 
 type PaywallLayoutProps = {
   subtitle: string;
@@ -21,8 +22,7 @@ type PaywallLayoutProps = {
 
 export function PaywallLayout({ subtitle, action, footnotes, children }: PaywallLayoutProps) {
   const { bottom } = useSafeAreaInsets();
-  const { height, fontScale } = useWindowDimensions();
-  const isShort = height / fontScale < SHORT_WINDOW_HEIGHT;
+  const isShort = useIsShortWindow();
   const smallPrint = (
     <View>
       {footnotes}
@@ -58,7 +58,13 @@ export function PaywallLayout({ subtitle, action, footnotes, children }: Paywall
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.small, gap: 12 },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.gutter,
+    paddingBottom: SPACING.small,
+    gap: 12,
+  },
   heading: { alignItems: 'center', gap: 2 },
   footer: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.small },
 });
