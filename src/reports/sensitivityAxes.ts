@@ -10,7 +10,7 @@ import { getValidReturnRange } from './returnRanges';
 export const COLUMN_AXES = ['taxRate', 'loanRate'] as const;
 export type ColumnAxis = (typeof COLUMN_AXES)[number];
 
-export type SensitivityColumn = { ratePct: number; inputs: ScenarioInputs };
+type SensitivityColumn = { ratePct: number; inputs: ScenarioInputs };
 
 export type SensitivityAxes = {
   returnsPct: number[];

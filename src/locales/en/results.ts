@@ -29,8 +29,7 @@ export const resultsText = {
   },
   card: {
     netWorthCaption: (endMonth: string) => `Net worth in ${endMonth}, excluding your home`,
-    todaysNetWorthCaption: (endMonth: string) =>
-      `Net worth in ${endMonth} (today’s money), excluding your home`,
+    todaysNetWorthCaption: 'Final net worth in today’s money, excluding your home',
     interestAsPaid: 'Interest, as paid',
   },
   totalsStayAsPaid: 'Balances are in today’s money. Totals of interest and gains stay as paid.',

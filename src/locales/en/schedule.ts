@@ -24,6 +24,7 @@ export const scheduleText = {
   paidCaption: (currency: string) => `${currency}, as paid.`,
   balanceCaption: (currency: string, isTodaysMoney: boolean) =>
     `${currency} at the end of each period${isTodaysMoney ? ', in today’s money' : ''}.`,
+  moneyInNote: 'Money in also covers the repayments.',
   hint: 'Tap a year for its months, and a month for every figure.',
   totalsTitle: (horizon: string) => `Totals over ${horizon}`,
   groups: {

@@ -75,7 +75,7 @@ export const ScheduleTable = memo(function ScheduleTable(props: ScheduleTablePro
         onChange={setViewName}
       />
       <AppText variant="caption" color="textSecondary">
-        {`${unitCaption} ${text.hint}`}
+        {[unitCaption, name === 'payments' && text.moneyInNote, text.hint].filter(Boolean).join(' ')}
       </AppText>
       {range(0, yearlyRows.length, YEARS_PER_BLOCK).map((firstIndex) => (
         <DividedList key={firstIndex}>

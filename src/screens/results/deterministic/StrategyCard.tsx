@@ -60,7 +60,7 @@ export function StrategyCard({ row, notes, isStacked, report: { moneyBasis, isSt
       </View>
       <View accessible>
         <AppText variant="caption" color="textSecondary">
-          {(isTodaysMoney ? text.todaysNetWorthCaption : text.netWorthCaption)(endMonthLabel)}
+          {isTodaysMoney ? text.todaysNetWorthCaption : text.netWorthCaption(endMonthLabel)}
         </AppText>
         <FigureText variant="amount" color={isStale ? 'textSecondary' : 'textPrimary'}>
           {row.netWorth.text}
