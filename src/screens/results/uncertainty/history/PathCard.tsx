@@ -12,7 +12,7 @@ import { formatYearMonth } from '../../../../utils/dates';
 import { PathChart, type PathChartProps } from './PathChart';
 import { getWindowYearMonth } from './useHistoryReplay';
 
-type PathCardProps = PathChartProps & { onSelect(windowIndex: number): void };
+export type PathCardProps = PathChartProps & { onSelect(windowIndex: number): void };
 
 /** The path from one start date. The slider moves it by years and the buttons by months. */
 export function PathCard({ windowIndex, onSelect, ...chartProps }: PathCardProps) {
