@@ -10,14 +10,13 @@ import {
 import { captureState } from '../support/capture';
 import { enterText, getVisibleText, openPreview, pressControl, test } from '../support/preview';
 
-const ratesRise = createContent({ name: 'If rates rise', loan: { annualRatePct: 8.5 } });
-
 async function openCompareTab(page, scenarios, expectedText, options = {}) {
   await openPreview(page, { seed: { scenarios, isPremium: true }, ...options });
   await pressControl(page, 'Compare', 'tab');
   await expect(getVisibleText(page, expectedText)).toBeVisible();
 }
 
+const ratesRise = createContent({ name: 'If rates rise', loan: { annualRatePct: 8.5 } });
 const PAIRS = {
   periods: [
     familyHome,

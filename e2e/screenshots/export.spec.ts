@@ -22,6 +22,7 @@ test('the menu and a failed write', async ({ page }) => {
   await page.evaluate(() => Object.assign(window.preview, { isFileWriteFailing: true }));
   await captureState(page, 'export-failed', {
     prepare: async () => {
+      await expect(getVisibleText(page, 'Couldn’t create the file')).toBeHidden();
       await pressControl(page, 'Export');
       await pressControl(page, 'CSV spreadsheet');
       await expect(getVisibleText(page, 'Couldn’t create the file')).toBeVisible();

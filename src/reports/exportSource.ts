@@ -26,6 +26,7 @@ export function createExportSource(detail: ScenarioDetail, options: ExportOption
     inputs,
     runAt: run.runAt,
     results: selectUnlockedResults(run.strategies, content.strategies, options.maxHybridCount),
+    // The strategies that are on may have changed since the simulation, without making it stale.
     simulation: simulation && !isRunStale(detail, simulation) ? { ...simulation, content } : null,
   };
 }

@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { insertScenarios } from '../../src/database/scenarioRepository';
 import { openDatabase } from '../../src/database/database';
+import { setSwitch } from '../editorActions';
 import { longestScenario } from '../fixtures/exportSources';
 import { carLoan, createContent, familyHome } from '../fixtures/scenarios';
 import { enterText, launchApp, pressControl, renderApp } from '../renderApp';
@@ -9,11 +10,19 @@ import { applySeed, createTestServices, failStatements } from '../testServices';
 
 const ratesRise = createContent({ name: 'If rates rise', loan: { annualRatePct: 8.5 } });
 
+/** The tab navigator updates its state on a timer, 32 ms after a switch. */
+const TAB_SETTLE_DURATION_MS = 60;
+
+async function openTab(name) {
+  await pressControl(name, 'tab');
+  await act(() => new Promise((resolve) => setTimeout(resolve, TAB_SETTLE_DURATION_MS)));
+}
+
 /** Each entry of `scenarios` is a seed entry or plain content. */
 async function openCompareTab(scenarios, seed = {}) {
   const entries = scenarios.map((entry) => (entry.content ? entry : { content: entry }));
   await renderApp({ scenarios: entries, ...seed });
-  await pressControl('Compare', 'tab');
+  await openTab('Compare');
   if (entries.length > 1) await screen.findByText('Inputs that differ');
 }
 
@@ -37,34 +46,38 @@ describe('with fewer than two scenarios', () => {
 });
 
 describe('two scenarios that differ in their rate', () => {
-  beforeEach(() => openCompareTab([familyHome, ratesRise]));
-
-  it('show the disclaimer', () => {
+  it('show the disclaimer', async () => {
+    await openCompareTab([familyHome, ratesRise]);
     expect(screen.getByText(/^Hypothetical, not advice/)).toBeOnTheScreen();
   });
 
-  it('show their results side by side, and one chart', () => {
+  it('show their results side by side, and one chart', async () => {
+    await openCompareTab([familyHome, ratesRise]);
     expect(getRow('Total interest. Family home, $239,889. If rates rise, $346,554')).toBeOnTheScreen();
     expect(listCharts()).toHaveLength(1);
   });
 
-  it('list only the inputs that differ', () => {
+  it('list only the inputs that differ', async () => {
+    await openCompareTab([familyHome, ratesRise]);
     expect(getRow('Interest rate. Family home, 5.9% a year. If rates rise, 8.5% a year')).toBeOnTheScreen();
     expect(queryRow(/^Balance/)).toBeNull();
   });
 
-  it('say that the dearer loan puts in more money', () => {
+  it('say that the dearer loan puts in more money', async () => {
+    await openCompareTab([familyHome, ratesRise]);
     // 300 repayments of 4,187.18 against 3,318.65.
     expect(screen.getByText(/“If rates rise” puts in \$260,558 more by Dec 2051/)).toBeOnTheScreen();
   });
 
   it('follow the chosen strategy', async () => {
+    await openCompareTab([familyHome, ratesRise]);
     await pressControl('Invest first', 'radio');
     expect(getRow(/^Net worth.*Family home, \$1,058,803/)).toBeOnTheScreen();
   });
 
   it('follow the today’s money switch', async () => {
-    fireEvent(screen.getByRole('switch', { name: /^Today’s money/ }), 'valueChange', true);
+    await openCompareTab([familyHome, ratesRise]);
+    await setSwitch('Today’s money', true);
     // 1,009,378 / 1.025^25
     expect(
       await screen.findByRole('group', { name: /^Net worth.*Family home, \$544,449/ }),
@@ -136,7 +149,7 @@ describe('a scenario without a current result', () => {
   it('can be retried when it could not be read', async () => {
     const services = await renderApp({ scenarios: [{ content: familyHome }, { content: carLoan }] });
     failStatements(services, 'runResult');
-    await pressControl('Compare', 'tab');
+    await openTab('Compare');
     await screen.findByText('“Car loan” can’t be opened');
     services.device.onStatement = () => {};
     fireEvent.press(screen.getAllByRole('button', { name: 'Try again' })[0]);
@@ -147,11 +160,11 @@ describe('a scenario without a current result', () => {
 describe('picking scenarios', () => {
   it('replaces a picked scenario that is deleted', async () => {
     await openCompareTab([familyHome, ratesRise, carLoan]);
-    await pressControl('Scenarios', 'tab');
+    await openTab('Scenarios');
     await pressControl('Options for If rates rise');
     await pressControl('Delete');
     await pressControl('Delete scenario');
-    await pressControl('Compare', 'tab');
+    await openTab('Compare');
     expect(await screen.findByRole('group', { name: /^Balance.*Car loan, \$32,000/ })).toBeOnTheScreen();
   });
 
@@ -170,7 +183,7 @@ describe('picking scenarios', () => {
     await database.close();
     await launchApp(services);
 
-    await pressControl('Compare', 'tab');
+    await openTab('Compare');
     await pressControl(/^Second scenario/);
     expect(screen.getByText(/^Showing 25 of 1,000/)).toBeOnTheScreen();
     await enterText('Search by name', ' plan 500');

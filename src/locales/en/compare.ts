@@ -17,7 +17,7 @@ export const compareText = {
     moreMatches: (shownCount: string, matchCount: string) =>
       `Showing ${shownCount} of ${matchCount}. Search to find the others.`,
   },
-  stale: (name: string) => `“${name}” has changed`,
+  stale: { title: (name: string) => `“${name}” has changed`, body: 'Its figures are out of date.' },
   notRun: { title: (name: string) => `“${name}” hasn’t been run`, body: 'Run it to compare the results.' },
   unreadable: {
     title: (name: string) => `“${name}” can’t be opened`,

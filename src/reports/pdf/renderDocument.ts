@@ -32,7 +32,6 @@ export function renderDocument(pages: Block[][][], { content, runAt }: ExportSou
 <html lang="en">
 <head>
 <meta charset="utf-8">
-<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <title>${content.name}</title>
 <style>${{ html: createStyleSheet(paper) }}</style>
 </head>

@@ -1,16 +1,19 @@
 import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { Card } from '../../components/common/Card';
 import { LoadingState } from '../../components/common/EmptyState';
 import { useScenarioDetail } from '../../hooks/useScenarioDetail';
 import { usePlanAllowances, useSettings } from '../../hooks/useStores';
 import { isRunStale } from '../../scenario/runs';
 import type { ScenarioDetail, ScenarioSummary } from '../../scenario/types';
+import { SPACING } from '../../styles/tokens';
 import { createComparison, type RunDetail } from './comparison';
 import { InputsCard } from './InputsCard';
 import { OverviewCard } from './OverviewCard';
 import { ResultsCard } from './ResultsCard';
 import type { Pair } from './selection';
-import { RunNotice, UnreadableNotice } from './SideNotice';
+import { RunNotice, UnreadableNotice } from './SideNotices';
 import { useSideFormatters } from './useSideFormatters';
 
 const hasRun = (detail?: ScenarioDetail): detail is RunDetail => Boolean(detail?.run);
@@ -22,13 +25,21 @@ export function ComparisonBody({ summaries }: { summaries: Pair<ScenarioSummary>
   const [preferredSplitPct, setPreferredSplitPct] = useState<number | null>(null);
   if (loads.some(({ detail, hasFailed }) => !detail && !hasFailed)) return <LoadingState />;
 
+  const notices = loads.flatMap(({ detail, retryLoad }, index) => {
+    const { id, name } = summaries[index];
+    if (!detail) return <UnreadableNotice key={id} name={name} onRetry={retryLoad} />;
+    return !detail.run || isRunStale(detail, detail.run) ? <RunNotice key={id} detail={detail} /> : [];
+  });
+  const inputsCard = first && second && (
+    <InputsCard key={first.id + second.id} first={first} second={second} />
+  );
+  // A fresh duplicate has nothing to show yet, so the offer to edit it comes first.
+  const hasSameInputs = first?.inputsHash === second?.inputsHash;
+
   return (
     <>
-      {loads.map(({ detail, retryLoad }, index) => {
-        const { id, name } = summaries[index];
-        if (!detail) return <UnreadableNotice key={id} name={name} onRetry={retryLoad} />;
-        return (!detail.run || isRunStale(detail, detail.run)) && <RunNotice key={id} detail={detail} />;
-      })}
+      {notices.length > 0 && <Card style={styles.notices}>{notices}</Card>}
+      {hasSameInputs && inputsCard}
       {hasRun(first) && hasRun(second) && (
         <ResultCards
           first={first}
@@ -37,7 +48,7 @@ export function ComparisonBody({ summaries }: { summaries: Pair<ScenarioSummary>
           onSelectSplit={setPreferredSplitPct}
         />
       )}
-      {first && second && <InputsCard key={first.id + second.id} first={first} second={second} />}
+      {!hasSameInputs && inputsCard}
     </>
   );
 }
@@ -64,3 +75,5 @@ function ResultCards({ first, second, preferredSplitPct, onSelectSplit }: Result
     </>
   );
 }
+
+const styles = StyleSheet.create({ notices: { padding: SPACING.small, gap: SPACING.small } });

@@ -8,11 +8,14 @@ import type { ScenarioDetail } from '../../scenario/types';
 export function RunNotice({ detail }: { detail: ScenarioDetail }) {
   const { runScenario, isRunning } = useRunScenario(detail);
   const { name } = detail.content;
-  const { title, body, action } = detail.run
-    ? { ...commonText.stale, title: compareText.stale(name) }
-    : { ...commonText.notRun, title: compareText.notRun.title(name), body: compareText.notRun.body };
+  const { title, body } = detail.run ? compareText.stale : compareText.notRun;
+  const { action } = detail.run ? commonText.stale : commonText.notRun;
   return (
-    <Notice isEmphasized title={title} action={{ label: action, onPress: runScenario, isLoading: isRunning }}>
+    <Notice
+      isEmphasized
+      title={title(name)}
+      action={{ label: action, onPress: runScenario, isLoading: isRunning }}
+    >
       {body}
     </Notice>
   );
