@@ -31,6 +31,7 @@ export const paywallText = {
   restore: 'Restore purchases',
   renewalTerms:
     'Renews automatically until you cancel in your store account. Cancel at least a day before renewal.',
+  shortRenewalTerms: 'Renews until you cancel. Scroll for the terms.',
   terms: 'Terms of use',
   privacy: 'Privacy policy',
   unavailable: {

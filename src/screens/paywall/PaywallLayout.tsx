@@ -17,10 +17,12 @@ type PaywallLayoutProps = {
   action: ReactNode;
   /** Shown under `action`. In a short window, or with large text, it scrolls with the content. */
   footnotes?: ReactNode;
+  /** One line that stays under `action` when `footnotes` scroll. */
+  shortFootnote?: string;
   children: ReactNode;
 };
 
-export function PaywallLayout({ subtitle, action, footnotes, children }: PaywallLayoutProps) {
+export function PaywallLayout({ subtitle, action, footnotes, shortFootnote, children }: PaywallLayoutProps) {
   const { bottom } = useSafeAreaInsets();
   const isShort = useIsShortWindow();
   const smallPrint = (
@@ -46,7 +48,14 @@ export function PaywallLayout({ subtitle, action, footnotes, children }: Paywall
         {isShort && smallPrint}
       </ScrollView>
       {isShort ? (
-        <BottomBar>{action}</BottomBar>
+        <BottomBar>
+          {action}
+          {shortFootnote !== undefined && (
+            <AppText variant="caption" color="textSecondary" align="center">
+              {shortFootnote}
+            </AppText>
+          )}
+        </BottomBar>
       ) : (
         <View style={[layoutStyles.contentColumn, styles.footer, { paddingBottom: bottom }]}>
           {action}

@@ -74,6 +74,7 @@ export function PremiumOffer({ feature }: { feature?: PremiumFeature }) {
       subtitle={feature ? paywallText.featureIntroductions[feature] : paywallText.tagline}
       action={renderAction()}
       footnotes={footnotes}
+      shortFootnote={paywallText.shortRenewalTerms}
     >
       <BenefitList feature={feature} />
       {renderPlans()}
