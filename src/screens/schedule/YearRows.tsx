@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/common/Icon';
 import { type TableColumn, TableRow } from '../../components/common/Table';
-import { Touchable } from '../../components/common/Touchable';
 import { commonText } from '../../locales/en/common';
 import type { ScheduleRow } from '../../reports/scheduleRows';
 
@@ -28,32 +27,23 @@ function formatYears({ yearMonth }: ScheduleRow): string {
 export function YearRows({ row, tableColumns, formatFigures, isStale, ...props }: YearRowsProps) {
   const [isOpen, setIsOpen] = useState(false);
 
-  /** The cell shows a short period, so the control's label gives the whole one. */
   function renderRow(periodRow: ScheduleRow, isYear: boolean) {
-    const figures = formatFigures(periodRow);
-    const spokenFigures = figures.map((figure, index) => `${tableColumns[index + 1].title} ${figure}`);
     const monthName = commonText.monthNames[Number(periodRow.yearMonth.slice(5)) - 1];
     const chevron = (
       <Icon name={isOpen ? 'chevron-down' : 'chevron-forward'} size={CHEVRON_SIZE} color="accentText" />
     );
     return (
-      <Touchable
+      <TableRow
         key={periodRow.label}
-        label={[periodRow.label, ...spokenFigures].join(', ')}
-        aria-expanded={isYear ? isOpen : undefined}
+        columns={tableColumns}
+        cells={[isYear ? formatYears(periodRow) : monthName, ...formatFigures(periodRow)]}
+        firstCellLabel={periodRow.label}
+        leading={isYear ? chevron : <View style={styles.indent} />}
+        isExpanded={isYear ? isOpen : undefined}
+        isHighlighted={isYear && isOpen}
+        isStale={isStale}
         onPress={() => (isYear ? setIsOpen(!isOpen) : props.onSelectMonth(periodRow))}
-        style={styles.row}
-      >
-        <View aria-hidden>
-          <TableRow
-            columns={tableColumns}
-            cells={[isYear ? formatYears(periodRow) : monthName, ...figures]}
-            leading={isYear ? chevron : <View style={styles.indent} />}
-            isHighlighted={isYear && isOpen}
-            isStale={isStale}
-          />
-        </View>
-      </Touchable>
+      />
     );
   }
 
@@ -65,4 +55,4 @@ export function YearRows({ row, tableColumns, formatFigures, isStale, ...props }
   );
 }
 
-const styles = StyleSheet.create({ row: { justifyContent: 'center' }, indent: { width: CHEVRON_SIZE } });
+const styles = StyleSheet.create({ indent: { width: CHEVRON_SIZE } });

@@ -3,8 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { StrategyMarker } from '../../components/charts/SeriesMarker';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
-import { TableHeader, TableRow } from '../../components/common/Table';
-import { StackedTableRow, useShouldStackTable } from '../../components/results/StackedTableRow';
+import { TableHeader, TableRow, useShouldStackTable } from '../../components/common/Table';
 import { splitsText } from '../../locales/en/splits';
 import { formatModelMonth } from '../../reports/timeAxis';
 import { isDisplayedTie } from '../../scenario/headline';
@@ -61,7 +60,6 @@ export function SplitsTable(props: DisplayProps & SelectionProps & { rows: Split
     flex: Math.max(MIN_COLUMN_FLEX, ...cellsByRow.map((cells) => cells[index]?.length ?? 0)),
   }));
   const isStacked = useShouldStackTable(columns);
-  const Row = isStacked ? StackedTableRow : TableRow;
 
   return (
     <Card style={styles.card}>
@@ -72,10 +70,11 @@ export function SplitsTable(props: DisplayProps & SelectionProps & { rows: Split
           const rowProps = { columns, isHighlighted: debtSplitPct === selectedSplitPct };
           if (!figures) return <LockedSplitRow key={debtSplitPct} {...rowProps} share={cells[0]} />;
           return (
-            <Row
+            <TableRow
               key={debtSplitPct}
               {...rowProps}
               cells={cells}
+              isStacked={isStacked}
               leading={
                 <View style={styles.marker}>
                   {isInScenario && <StrategyMarker debtSplitPct={debtSplitPct} isStale={isStale} />}

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import { StrategyMarker } from '../../../../components/charts/SeriesMarker';
 import { AppText } from '../../../../components/common/AppText';
 import { Card } from '../../../../components/common/Card';
-import { TableHeader, TableRow } from '../../../../components/common/Table';
-import { StackedTableRow, useShouldStackTable } from '../../../../components/results/StackedTableRow';
+import { TableHeader, TableRow, useShouldStackTable } from '../../../../components/common/Table';
 import type { createPercentileTable } from '../../../../reports/uncertaintyRows';
 
 /** Columns share the width in proportion to their longest text, in characters. */
@@ -21,7 +20,6 @@ export function PercentileCard({ table: { title, columnTitles, rows, note }, isS
     flex: index === 0 ? NAME_COLUMN_FLEX : figureFlex,
   }));
   const isStacked = useShouldStackTable(columns);
-  const Row = isStacked ? StackedTableRow : TableRow;
   const twoLineColumns = columns.map((column) => ({ ...column, title: column.title.replace(' ', '\n') }));
 
   return (
@@ -29,10 +27,11 @@ export function PercentileCard({ table: { title, columnTitles, rows, note }, isS
       <View>
         {!isStacked && <TableHeader columns={twoLineColumns} />}
         {rows.map(({ debtSplitPct, cells }) => (
-          <Row
+          <TableRow
             key={debtSplitPct}
             columns={columns}
             cells={cells}
+            isStacked={isStacked}
             leading={<StrategyMarker debtSplitPct={debtSplitPct} isStale={isStale} />}
             isStale={isStale}
           />
