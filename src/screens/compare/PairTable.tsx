@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { useWindowDimensions, View } from 'react-native';
 
 import { SeriesMarker } from '../../components/charts/SeriesMarker';
@@ -20,8 +21,16 @@ export type PairRow = {
 type Sides = Pair<{ name: string; isStale?: boolean }>;
 
 const COLUMN_GAP = 12;
-/** The average width of a character of an amount, at the default text size. */
-const CHARACTER_WIDTHS = { title: 11.5, bodyStrong: 9.2 };
+/** The width of the widest digit, at the default text size. */
+const DIGIT_WIDTHS = { title: 13, bodyStrong: 10.4 };
+const SEPARATOR_WIDTH_RATIO = 0.45;
+
+/** The width of the longest word of `text`, in digits. */
+function measureLongestWord(text: string): number {
+  const measureWord = (word: string) =>
+    sum(word, (character) => (',.'.includes(character) ? SEPARATOR_WIDTH_RATIO : 1));
+  return Math.max(...text.split(' ').map(measureWord));
+}
 
 /** A column for each scenario, under its name. Each row's label spans both. */
 export function PairTable({ sides, rows }: { sides: Sides; rows: PairRow[] }) {
@@ -29,7 +38,7 @@ export function PairTable({ sides, rows }: { sides: Sides; rows: PairRow[] }) {
   const { width, onLayout } = useMeasuredWidth();
   return (
     <View onLayout={onLayout}>
-      <View style={styles.columns} aria-hidden>
+      <View style={[styles.columns, styles.names]} aria-hidden>
         {mapPair(sides, ({ name, isStale }, sideIndex) => (
           <View key={sideIndex} style={[layoutStyles.row, layoutStyles.fill]}>
             <SeriesMarker {...getSideStyle(sideIndex, isStale)} />
@@ -52,8 +61,9 @@ function PairTableRow({ row, sides, columnWidth }: { row: PairRow; sides: Sides;
   const { fontScale } = useWindowDimensions();
   const { label, texts, details } = row;
   const variant = row.isProminent ? 'title' : 'bodyStrong';
-  const maxWordLength = columnWidth / (CHARACTER_WIDTHS[variant] * fontScale);
-  const isStacked = texts.some((text) => text.split(' ').some((word) => word.length > maxWordLength));
+  const isStacked = texts.some(
+    (text) => measureLongestWord(text) * DIGIT_WIDTHS[variant] * fontScale > columnWidth,
+  );
   const spokenSides = sides.map(({ name }, index) =>
     [name, texts[index], details?.[index]].filter(Boolean).join(', '),
   );
@@ -86,6 +96,7 @@ function PairTableRow({ row, sides, columnWidth }: { row: PairRow; sides: Sides;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: COLUMN_GAP },
+  names: { alignItems: 'center' },
   stack: { gap: SPACING.tiny },
   row: { marginTop: 10, paddingTop: 10, borderTopWidth: 1, borderTopColor: colors.divider },
 }));
