@@ -1,7 +1,7 @@
 import type { SqlConnection, SqlValue } from '../services/sqlite';
 
-/** SQLite's default SQLITE_MAX_VARIABLE_NUMBER is 32,766; smaller statements keep each call short. */
-const MAX_PARAMETER_COUNT = 2000;
+/** Building this many rows takes a fraction of a frame, and binds far fewer than SQLite's 32,766 parameters. */
+const ROWS_PER_INSERT = 150;
 
 /** Booleans are stored as 0 or 1, and arrays and objects as JSON. */
 function convertToSqlValue(value: unknown): SqlValue {
@@ -9,20 +9,35 @@ function convertToSqlValue(value: unknown): SqlValue {
   return typeof value === 'boolean' ? Number(value) : JSON.stringify(value);
 }
 
-/** Inserts rows that share their keys. `table` and the keys are identifiers from the code; values are bound. */
-export async function insertRows(connection: SqlConnection, table: string, rows: Record<string, unknown>[]) {
-  if (rows.length === 0) return;
-  const columns = Object.keys(rows[0]);
-  const placeholders = `(${columns.map(() => '?').join(', ')})`;
-  const batchSize = Math.floor(MAX_PARAMETER_COUNT / columns.length);
+type Row = Record<string, unknown>;
 
-  for (let start = 0; start < rows.length; start += batchSize) {
-    const batch = rows.slice(start, start + batchSize);
-    await connection.runAsync(
-      `INSERT INTO ${table} (${columns.join(', ')}) VALUES ${batch.map(() => placeholders).join(', ')}`,
-      batch.flatMap((row) => columns.map((column) => convertToSqlValue(row[column]))),
-    );
+async function insertBatch(connection: SqlConnection, table: string, batch: Row[]): Promise<void> {
+  const columns = Object.keys(batch[0]);
+  const placeholders = `(${columns.map(() => '?').join(', ')})`;
+  await connection.runAsync(
+    `INSERT INTO ${table} (${columns.join(', ')}) VALUES ${batch.map(() => placeholders).join(', ')}`,
+    batch.flatMap((row) => columns.map((column) => convertToSqlValue(row[column]))),
+  );
+}
+
+/**
+ * Inserts rows that share their keys. `table` and the keys are identifiers from the code; values are bound.
+ * `rows` is read one batch at a time, so a generator builds each batch in its own turn of the event loop.
+ */
+export async function insertRows(
+  connection: SqlConnection,
+  table: string,
+  rows: Iterable<Row>,
+): Promise<void> {
+  let batch: Row[] = [];
+  for (const row of rows) {
+    batch.push(row);
+    if (batch.length === ROWS_PER_INSERT) {
+      await insertBatch(connection, table, batch);
+      batch = [];
+    }
   }
+  if (batch.length > 0) await insertBatch(connection, table, batch);
 }
 
 /** Returns null when `parse` throws, so that one unreadable row does not hide the others. */

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
 import { MODEL_VERSION } from '../engine';
+import { mapInChunks } from '../engine/chunkedRunner';
 import { listSplits } from '../scenario/strategies';
 import type {
   DeterministicRun,
@@ -8,6 +9,7 @@ import type {
   RunSummary,
   ScenarioContent,
   SimulationRun,
+  StrategyResult,
 } from '../scenario/types';
 import type { SqlConnection, SqlValue } from '../services/sqlite';
 import { insertRows, parseOrNull } from './rows';
@@ -85,42 +87,52 @@ export async function updateRunStaleness(
   );
 }
 
-/** An unreadable run is returned as null: the scenario then shows as not run, and can be run again. */
+/**
+ * An unreadable run is returned as null: the scenario then shows as not run, and can be run again.
+ * The source is parsed before the results are queried, so the two never share a turn of the event loop.
+ */
 async function readRun<Run>(
   connection: SqlConnection,
   key: [scenarioId: string, kind: RunKind],
-  parseResults: (runRow: RunRow, resultRows: ResultRow[]) => Run,
+  parseResults: (runRow: RunRow, resultRows: ResultRow[]) => Promise<Run>,
 ): Promise<(RunSource & Run) | null> {
   const [runRow] = await connection.getAllAsync<RunRow>(
     'SELECT * FROM run WHERE scenarioId = ? AND kind = ?',
     key,
   );
-  if (!runRow) return null;
+  const source = runRow && parseOrNull(() => parseRunSource(runRow));
+  if (!source) return null;
   const resultRows = await connection.getAllAsync<ResultRow>(
     'SELECT * FROM runResult WHERE scenarioId = ? AND kind = ? ORDER BY debtSplitPct DESC',
     key,
   );
-  return parseOrNull(() => ({
-    runAt: runRow.runAt,
-    inputsHash: runRow.inputsHash,
-    content: storedContentSchema.parse(JSON.parse(runRow.content)),
-    inputs: storedInputsSchema.parse(JSON.parse(runRow.inputs)),
-    ...parseResults(runRow, resultRows),
-  }));
+  const results = await parseResults(runRow, resultRows).catch(() => null);
+  return results && { ...source, ...results };
+}
+
+function parseRunSource({ runAt, inputsHash, content, inputs }: RunRow): RunSource {
+  return {
+    runAt,
+    inputsHash,
+    content: storedContentSchema.parse(JSON.parse(content)),
+    inputs: storedInputsSchema.parse(JSON.parse(inputs)),
+  };
+}
+
+function parseStrategyResult(row: ResultRow): StrategyResult {
+  return storedStrategyResultSchema.parse({
+    ...row,
+    ...JSON.parse(row.otherTotals),
+    series: JSON.parse(row.series),
+  });
 }
 
 export async function readDeterministicRun(
   connection: SqlConnection,
   scenarioId: string,
 ): Promise<DeterministicRun | null> {
-  const run = await readRun(connection, [scenarioId, 'deterministic'], (_, resultRows) => ({
-    strategies: resultRows.map((row) =>
-      storedStrategyResultSchema.parse({
-        ...row,
-        ...JSON.parse(row.otherTotals),
-        series: JSON.parse(row.series),
-      }),
-    ),
+  const run = await readRun(connection, [scenarioId, 'deterministic'], async (_, resultRows) => ({
+    strategies: await mapInChunks(resultRows, parseStrategyResult),
   }));
   const hasEverySplit = run !== null && run.strategies.length === listSplits(run.content.strategies).length;
   return hasEverySplit ? run : null;
@@ -130,7 +142,7 @@ export function readSimulationRun(
   connection: SqlConnection,
   scenarioId: string,
 ): Promise<SimulationRun | null> {
-  return readRun(connection, [scenarioId, 'montecarlo'], (runRow, resultRows) => ({
+  return readRun(connection, [scenarioId, 'montecarlo'], async (runRow, resultRows) => ({
     result: storedSimulationSchema.parse({
       ...JSON.parse(runRow.summary),
       strategies: resultRows.map((row) => ({

@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid';
 
 import { REGIONS } from '../config/regions';
 import { MODEL_VERSION } from '../engine';
+import { mapInChunks } from '../engine/chunkedRunner';
 import type { Scenario, ScenarioSummary } from '../scenario/types';
 import type { SqlConnection, SqlValue } from '../services/sqlite';
 import { insertRows, parseOrNull } from './rows';
@@ -23,21 +24,30 @@ function createScenarioRow({ id, createdAt, updatedAt, content }: Scenario) {
   return { id, createdAt, updatedAt, name, region, currency, startYearMonth, horizonYears, inflationPct };
 }
 
+function* generateRows<Row>(scenarios: Scenario[], createRow: (scenario: Scenario) => Row) {
+  for (const scenario of scenarios) yield createRow(scenario);
+}
+
+function* generateLumpSumRows(scenarios: Scenario[]) {
+  for (const { id, content } of scenarios) {
+    for (const [position, lumpSum] of content.lumpSums.entries()) {
+      yield { id: createUuid(), scenarioId: id, position, ...lumpSum };
+    }
+  }
+}
+
 /** Rejects if an id exists, so it never overwrites a scenario. */
 export async function insertScenarios(connection: SqlConnection, scenarios: Scenario[]): Promise<void> {
-  await insertRows(connection, 'scenario', scenarios.map(createScenarioRow));
+  await insertRows(connection, 'scenario', generateRows(scenarios, createScenarioRow));
   await insertSections(connection, scenarios);
 }
 
 async function insertSections(connection: SqlConnection, scenarios: Scenario[]): Promise<void> {
   for (const [table, section] of SECTION_TABLES) {
-    const rows = scenarios.map(({ id, content }) => ({ scenarioId: id, ...content[section] }));
+    const rows = generateRows(scenarios, ({ id, content }) => ({ scenarioId: id, ...content[section] }));
     await insertRows(connection, table, rows);
   }
-  const lumpSumRows = scenarios.flatMap(({ id, content }) =>
-    content.lumpSums.map((lumpSum, position) => ({ id: createUuid(), scenarioId: id, position, ...lumpSum })),
-  );
-  await insertRows(connection, 'lumpSum', lumpSumRows);
+  await insertRows(connection, 'lumpSum', generateLumpSumRows(scenarios));
 }
 
 /** Replaces a scenario's content. Its runs stay. */
@@ -104,9 +114,11 @@ export async function readScenarios(connection: SqlConnection, scenarioIds: stri
     scenarioIds,
   );
   const lumpSumsById = group(lumpSumRows, (row) => row.scenarioId);
-  return rows
-    .sort((first, second) => scenarioIds.indexOf(first.id) - scenarioIds.indexOf(second.id))
-    .flatMap((row) => parseOrNull(() => parseScenario(row, lumpSumsById.get(row.id) ?? [])) ?? []);
+  rows.sort((first, second) => scenarioIds.indexOf(first.id) - scenarioIds.indexOf(second.id));
+  const scenarios = await mapInChunks(rows, (row) =>
+    parseOrNull(() => parseScenario(row, lumpSumsById.get(row.id) ?? [])),
+  );
+  return scenarios.filter((scenario) => scenario !== null);
 }
 
 type SummaryRow = Pick<ScenarioSummary, 'id' | 'name' | 'updatedAt'> & {
@@ -140,5 +152,5 @@ export async function readSummaries(
      ORDER BY updatedAt DESC, scenario.rowid DESC`,
     scenarioId === undefined ? [MODEL_VERSION] : [MODEL_VERSION, scenarioId],
   );
-  return rows.map(parseSummary);
+  return mapInChunks(rows, parseSummary);
 }

@@ -1,4 +1,4 @@
-import { isAbortError, runInChunks } from './chunkedRunner';
+import { isAbortError, mapInChunks, runInChunks } from './chunkedRunner';
 
 const STEP_COUNT = 4;
 
@@ -74,4 +74,26 @@ test("a task's own error is not an abort error", async () => {
   });
 
   expect(await runInChunks(task, {}).catch(isAbortError)).toBe(false);
+});
+
+describe('mapInChunks', () => {
+  beforeEach(() => jest.useFakeTimers());
+
+  test('maps a short list without waiting for a timer', async () => {
+    expect(await mapInChunks([1, 2, 3], (value) => value * 2)).toEqual([2, 4, 6]);
+  });
+
+  test('lets a waiting timer run once a chunk has elapsed', async () => {
+    const events = [];
+    setTimeout(() => events.push('timer'), 0);
+
+    const run = mapInChunks([1, 2, 3], (value) => {
+      events.push(value);
+      jest.setSystemTime(Date.now() + 4);
+    });
+    await jest.runAllTimersAsync();
+    await run;
+
+    expect(events).toEqual([1, 2, 'timer', 3]);
+  });
 });

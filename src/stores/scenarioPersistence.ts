@@ -79,7 +79,8 @@ export async function writeScenario(
 ): Promise<{ detail: ScenarioDetail; summary: ScenarioSummary }> {
   const allowances = dependencies.getAllowances();
   const now = dependencies.getNow().toISOString();
-  const previous = await readScenarioDetail(connection, scenarioId, dependencies);
+  const [previous] = await readScenarios(connection, [scenarioId]);
+  const previousRun = shouldRun ? null : await readDeterministicRun(connection, scenarioId);
   const { inputs, inputsHash } = await deriveHashedInputs(content, dependencies);
   const scenario = { id: scenarioId, createdAt: previous?.createdAt ?? now, updatedAt: now, content };
 
@@ -87,9 +88,9 @@ export async function writeScenario(
   else await insertWithinPlanLimit(connection, [scenario], allowances);
   await updateRunStaleness(connection, scenarioId, inputsHash, content);
 
-  let run = previous?.run ?? null;
+  let run = previousRun;
   if (shouldRun || run?.inputsHash === inputsHash) {
-    const runAt = run && !shouldRun ? run.runAt : now;
+    const runAt = previousRun?.runAt ?? now;
     run = await createDeterministicRun({ runAt, inputsHash, content, inputs });
     const results = selectUnlockedResults(run.strategies, content.strategies, allowances.maxHybridCount);
     await replaceDeterministicRun(connection, scenarioId, run, summarizeResults(results, content.currency));

@@ -3,6 +3,7 @@ import { createStore } from 'zustand';
 
 import { replaceSimulationRun } from '../database/runRepository';
 import { deleteScenarioRow, readScenarios, readSummaries } from '../database/scenarioRepository';
+import { mapInChunks } from '../engine/chunkedRunner';
 import { scenariosText } from '../locales/en/scenarios';
 import { createUniqueName } from '../scenario/names';
 import type {
@@ -91,12 +92,15 @@ export function createScenarioStore(dependencies: ScenarioDependencies, initialS
 
     async importScenarios(contents) {
       const now = getNow().toISOString();
-      // Reversed, because the list shows the last inserted row first.
-      const scenarios = contents
-        .map((content) => ({ id: createUuid(), createdAt: now, updatedAt: now, content }))
-        .reverse();
+      const scenarios = await mapInChunks(contents, (content) => ({
+        id: createUuid(),
+        createdAt: now,
+        updatedAt: now,
+        content,
+      }));
       const summaries = await database.runTransaction(async (connection) => {
-        await insertWithinPlanLimit(connection, scenarios, getAllowances());
+        // Reversed, because the list shows the last inserted row first.
+        await insertWithinPlanLimit(connection, scenarios.reverse(), getAllowances());
         return readSummaries(connection);
       });
       set({ summaries });

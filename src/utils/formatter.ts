@@ -15,6 +15,7 @@ const MINUS_SIGN = '−';
 const NO_BREAK_SPACE = '\u00A0';
 /** `formatMoney` abbreviates from here, where whole units stop fitting a phone's width. */
 const MAX_UNABBREVIATED_AMOUNT = 1e10;
+const CENTS_PER_UNIT = 100;
 const MAGNITUDE_SUFFIXES = ['', 'k', 'M', 'B', 'T'];
 
 const i18n = new I18n();
@@ -44,6 +45,15 @@ export function createFormatter(options: FormatterOptions) {
     );
   };
 
+  /** Does without i18n-js's `numberToCurrency`, which takes four times as long as `numberToDelimited`. */
+  const formatExactMagnitude = (amount: number) => {
+    if (Number.isInteger(amount)) return formatMagnitude(amount, 0);
+    // `toPrecision` removes the binary error that would round 1.005 down.
+    const totalCents = Math.round(Number((Math.abs(amount) * CENTS_PER_UNIT).toPrecision(15)));
+    const centsText = String(totalCents % CENTS_PER_UNIT).padStart(2, '0');
+    return formatMagnitude(Math.floor(totalCents / CENTS_PER_UNIT), 0) + decimalSeparator + centsText;
+  };
+
   const formatUnsignedMoney = (amount: number) =>
     currencyPrefix +
     (Math.abs(amount) < MAX_UNABBREVIATED_AMOUNT
@@ -71,10 +81,6 @@ export function createFormatter(options: FormatterOptions) {
     /** +$49.4k */
     formatSignedCompactMoney: (amount: number) => addSign(amount, formatUnsignedCompactMoney(amount), '+'),
     /** $1,200.50 or $1,200: an entered amount, with its cents when it has any. */
-    formatExactMoney: (amount: number) => {
-      const precision = Number.isInteger(amount) ? 0 : 2;
-      const text = i18n.numberToCurrency(Math.abs(amount), { ...separators, unit: '', precision });
-      return addSign(amount, currencyPrefix + text);
-    },
+    formatExactMoney: (amount: number) => addSign(amount, currencyPrefix + formatExactMagnitude(amount)),
   };
 }
