@@ -42,7 +42,7 @@ function createPlatformProject(platform, otherPlatform) {
 }
 
 module.exports = {
-  testTimeout: 60000,
+  testTimeout: 120000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {

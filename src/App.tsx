@@ -1,7 +1,7 @@
 import 'react-native-get-random-values';
 
 import * as SplashScreen from 'expo-splash-screen';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -37,11 +37,16 @@ function ReadyApp() {
   const { draftStore } = useStores();
   useEntitlementChecks();
 
-  // After a render error the editor must not reopen, because the draft may be the cause.
-  const skipDraftRestoration = () => draftStore.setState({ draft: null });
+  // The first reset reopens a draft. A second error means that the draft may be the cause, so it is discarded.
+  const hasResetRef = useRef(false);
+  function prepareReset() {
+    if (hasResetRef.current) void draftStore.getState().storeDraft(null);
+    hasResetRef.current = true;
+  }
+
   return (
     <AppFrame appearance={appearance}>
-      <ErrorBoundary FallbackComponent={RenderErrorScreen} onReset={skipDraftRestoration}>
+      <ErrorBoundary FallbackComponent={RenderErrorScreen} onReset={prepareReset}>
         <AppNavigator />
       </ErrorBoundary>
     </AppFrame>

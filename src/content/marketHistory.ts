@@ -6,7 +6,6 @@ import usEquityMonthly from './data/usEquityMonthly.json';
 export type MarketHistory = {
   /** The months of the first and last of `realGrossReturns`. */
   firstYearMonth: string;
-  lastYearMonth: string;
   /** Monthly US share returns with dividends, after the inflation of the time: 1.01 is a gain of 1%. */
   realGrossReturns: readonly number[];
 };
@@ -28,7 +27,6 @@ function parseMarketHistory(csv: string): MarketHistory {
   const rows = data.slice(1);
   return {
     firstYearMonth: rows[1][0],
-    lastYearMonth: rows[rows.length - 1][0],
     realGrossReturns: rows.slice(1).map((row, index) => calculateRealGrossReturn(rows[index], row)),
   };
 }

@@ -10,8 +10,7 @@ const numberSeriesSchema = z.custom<number[]>(
   (value) => Array.isArray(value) && value.length > 1 && value.every(Number.isFinite),
 );
 
-export const storedSummarySchema: z.ZodType<RunSummary> = z.object({
-  currency: z.string(),
+const headlineSummarySchema = z.object({
   points: numberSeriesSchema,
   headline: z.discriminatedUnion('kind', [
     z.object({ kind: z.literal('tie') }),
@@ -23,6 +22,11 @@ export const storedSummarySchema: z.ZodType<RunSummary> = z.object({
       lowerSplitPct: z.number(),
     }),
   ]),
+});
+
+export const storedSummarySchema: z.ZodType<RunSummary> = headlineSummarySchema.extend({
+  currency: z.string(),
+  freePlan: headlineSummarySchema.optional(),
 });
 
 export const storedStrategyResultSchema: z.ZodType<StrategyResult> = z.object({

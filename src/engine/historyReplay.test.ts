@@ -47,7 +47,7 @@ describe('replayHistory', () => {
     });
 
     test('a tie counts for neither strategy', async () => {
-      expect(await replay()).toMatchObject({ investFirstHigherFraction: 0.5, debtFirstHigherFraction: 0.25 });
+      expect(await replay()).toMatchObject({ investFirstHigherFraction: 0.5, tieFraction: 0.25 });
     });
 
     test('the lowest, median and highest windows are ranked by difference', async () => {

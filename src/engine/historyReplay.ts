@@ -24,7 +24,7 @@ export type HistoryReplayOptions = RunOptions & {
 export type HistoryReplayResult = {
   windowCount: number;
   investFirstHigherFraction: number;
-  debtFirstHigherFraction: number;
+  tieFraction: number;
   /** Invest-first minus debt-first net worth at the horizon, for each window. */
   differences: number[];
   /** In the order of `debtSplitsPct`. `endNetWorths` is indexed by window. */
@@ -79,7 +79,7 @@ function* generateHistoryReplay(
   }
 
   yield 1;
-  const { differences, investFirstHigherFraction, debtFirstHigherFraction } = compareNetWorths(
+  const { differences, investFirstHigherFraction, tieFraction } = compareNetWorths(
     endNetWorthsBySplit[INVEST_FIRST_SPLIT_PCT],
     endNetWorthsBySplit[DEBT_FIRST_SPLIT_PCT],
   );
@@ -87,7 +87,7 @@ function* generateHistoryReplay(
   return {
     windowCount,
     investFirstHigherFraction,
-    debtFirstHigherFraction,
+    tieFraction,
     differences: Array.from(differences),
     strategies: debtSplitsPct.map((debtSplitPct) => ({
       debtSplitPct,

@@ -7,7 +7,7 @@ import { calculateEndNetWorth, calculateProjection, isAbortError, runMonteCarlo 
 const SEED = '9f86d081884c7d659a2feaa0c55ad015a3bf4f1b2b0b822cd15d6c15b0f00a08';
 const twoYearInputs = createInputs({ horizonYears: 2 }, familyHomeInputs);
 
-function simulate(inputs, options = {}) {
+function runSimulation(inputs, options = {}) {
   return runMonteCarlo(inputs, { debtSplitsPct: [100, 0], simulationCount: 500, seed: SEED, ...options });
 }
 
@@ -19,7 +19,10 @@ describe('closed forms', () => {
         const { netWorth } = calculateProjection(inputs, debtSplitPct).series;
         const yearly = netWorth.filter((_, month) => month % 12 === 0);
 
-        const { strategies } = await simulate(inputs, { debtSplitsPct: [debtSplitPct], simulationCount: 3 });
+        const { strategies } = await runSimulation(inputs, {
+          debtSplitsPct: [debtSplitPct],
+          simulationCount: 3,
+        });
 
         expect(strategies).toMatchObject([{ debtSplitPct, p10: yearly, p50: yearly, p90: yearly }]);
       }),
@@ -40,7 +43,7 @@ describe('closed forms', () => {
         return expect.closeTo(expected, 1.5);
       });
 
-    const { strategies } = await simulate(inputs, { simulationCount: 50_000 });
+    const { strategies } = await runSimulation(inputs, { simulationCount: 50_000 });
 
     expect(strategies[0]).toMatchObject({
       p10: [0, ...createMatchers(-1.281552)],
@@ -54,7 +57,7 @@ describe('closed forms', () => {
     async (debtSplitPct) => {
       const inputs = createInputs({ tax: { capitalGainsMode: 'none' } }, familyHomeInputs);
 
-      const { strategies } = await simulate(inputs, {
+      const { strategies } = await runSimulation(inputs, {
         debtSplitsPct: [debtSplitPct],
         simulationCount: 20_000,
       });
@@ -69,25 +72,27 @@ describe('closed forms', () => {
 
 describe('reproducibility', () => {
   test.each([0, 1000])('chunks of %i ms give the same result as the default', async (chunkDurationMs) => {
-    expect(await simulate(twoYearInputs, { chunkDurationMs })).toEqual(await simulate(twoYearInputs));
+    expect(await runSimulation(twoYearInputs, { chunkDurationMs })).toEqual(
+      await runSimulation(twoYearInputs),
+    );
   });
 
   test('concurrent runs do not affect each other', async () => {
-    const runs = [SEED, 'other'].map((seed) => simulate(twoYearInputs, { seed, chunkDurationMs: 0 }));
+    const runs = [SEED, 'other'].map((seed) => runSimulation(twoYearInputs, { seed, chunkDurationMs: 0 }));
 
-    expect((await Promise.all(runs))[0]).toEqual(await simulate(twoYearInputs));
+    expect((await Promise.all(runs))[0]).toEqual(await runSimulation(twoYearInputs));
   });
 
   test('another seed gives other percentiles', async () => {
-    const result = await simulate(twoYearInputs, { seed: 'ab' });
+    const result = await runSimulation(twoYearInputs, { seed: 'ab' });
 
-    expect(result.difference).not.toEqual((await simulate(twoYearInputs)).difference);
+    expect(result.difference).not.toEqual((await runSimulation(twoYearInputs)).difference);
   });
 
   test('no figure depends on which other splits are requested', async () => {
-    const result = await simulate(familyHomeInputs, { debtSplitsPct: [100, 70, 30, 0] });
+    const result = await runSimulation(familyHomeInputs, { debtSplitsPct: [100, 70, 30, 0] });
 
-    expect(await simulate(familyHomeInputs, { debtSplitsPct: [30] })).toEqual({
+    expect(await runSimulation(familyHomeInputs, { debtSplitsPct: [30] })).toEqual({
       ...result,
       strategies: [result.strategies[2]],
     });
@@ -96,7 +101,7 @@ describe('reproducibility', () => {
 
 describe('the comparison', () => {
   test('invest first ends higher in about 45% of the family home paths', async () => {
-    const result = await simulate(familyHomeInputs, { simulationCount: 5000 });
+    const result = await runSimulation(familyHomeInputs, { simulationCount: 5000 });
 
     expect(Math.abs(result.investFirstHigherProbability - 0.45)).toBeLessThan(0.03);
   });
@@ -104,7 +109,7 @@ describe('the comparison', () => {
   test('strategies with the same cash flows tie on every path, because they share the draws', async () => {
     const inputs = createInputs({ loan: { balance: 0 } }, familyHomeInputs);
 
-    expect(await simulate(inputs)).toMatchObject({
+    expect(await runSimulation(inputs)).toMatchObject({
       investFirstHigherProbability: 0,
       debtFirstHigherProbability: 0,
       tieProbability: 1,
@@ -115,7 +120,7 @@ describe('the comparison', () => {
   test('a certain result has probability 1, the steady difference and a positive margin', async () => {
     const inputs = createInputs({ investment: { expectedReturnPct: 2, volatilityPct: 0 } }, familyHomeInputs);
 
-    const result = await simulate(inputs);
+    const result = await runSimulation(inputs);
 
     expect(result.debtFirstHigherProbability).toBe(1);
     expect(result.difference.p50).toBe(calculateEndNetWorth(inputs, 0) - calculateEndNetWorth(inputs, 100));
@@ -128,7 +133,7 @@ describe('the run', () => {
   test.each([-20, 30])('at 60%% volatility and a return of %i is finite JSON', async (expectedReturnPct) => {
     const investment = { expectedReturnPct, volatilityPct: 60, incomeYieldPct: 0, feePct: 10 };
 
-    const result = await simulate(createInputs({ horizonYears: 50, investment }, familyHomeInputs));
+    const result = await runSimulation(createInputs({ horizonYears: 50, investment }, familyHomeInputs));
 
     expect(JSON.parse(JSON.stringify(result))).toEqual(result);
   });
@@ -136,7 +141,10 @@ describe('the run', () => {
   test('reports progress from 0 to 1 that never decreases', async () => {
     const fractions = [];
 
-    await simulate(twoYearInputs, { chunkDurationMs: 0, onProgress: (fraction) => fractions.push(fraction) });
+    await runSimulation(twoYearInputs, {
+      chunkDurationMs: 0,
+      onProgress: (fraction) => fractions.push(fraction),
+    });
 
     expect(fractions.filter((fraction, index) => fraction !== fractions[index - 1])).toEqual([
       0, 0.25, 0.5, 0.75, 1,
@@ -147,13 +155,13 @@ describe('the run', () => {
     const controller = new AbortController();
     const onProgress = (fraction) => fraction >= 0.5 && controller.abort();
 
-    const run = simulate(twoYearInputs, { chunkDurationMs: 0, onProgress, signal: controller.signal });
+    const run = runSimulation(twoYearInputs, { chunkDurationMs: 0, onProgress, signal: controller.signal });
 
     expect(await run.catch(isAbortError)).toBe(true);
   });
 
   test.each([0, 2.5, NaN])('rejects a simulationCount of %d', async (simulationCount) => {
-    await expect(simulate(twoYearInputs, { simulationCount })).rejects.toThrow(
+    await expect(runSimulation(twoYearInputs, { simulationCount })).rejects.toThrow(
       `simulationCount must be a positive integer, got ${simulationCount}.`,
     );
   });

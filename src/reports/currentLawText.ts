@@ -1,8 +1,9 @@
-import { calculateEndNetWorth } from '../engine';
-import { currentLawLabels } from '../locales/en/resultsReport';
+import { currentLawLabels, defaultGainsRuleNotes } from '../locales/en/resultsReport';
+import { calculateOuterResults } from '../scenario/headline';
 import { deriveScenarioInputs } from '../scenario/inputs';
 import { applyCurrentGainsLaw } from '../scenario/tax';
-import { type ExportSource, selectOuterEntries } from './exportSource';
+import type { ScenarioContent } from '../scenario/types';
+import type { ExportSource } from './exportSource';
 import { createHeadlineText } from './headlineText';
 import type { MoneyBasis } from './moneyBasis';
 
@@ -13,9 +14,14 @@ export function createCurrentLawText({ content, results, formatter }: ExportSour
   if (!currentLawContent || !label) return null;
 
   const inputs = deriveScenarioInputs(currentLawContent);
-  const endNetWorths = selectOuterEntries(results).map(({ debtSplitPct }) => ({
-    debtSplitPct,
-    endNetWorth: calculateEndNetWorth(inputs, debtSplitPct),
-  }));
+  const endNetWorths = calculateOuterResults(
+    inputs,
+    results.map((result) => result.debtSplitPct),
+  );
   return { label, ...createHeadlineText(endNetWorths, inputs, moneyBasis, formatter) };
+}
+
+/** For a screen that does not give the figure under current law; undefined when `content` follows that law. */
+export function describeDefaultGainsRule(content: ScenarioContent): string | undefined {
+  return applyCurrentGainsLaw(content) ? defaultGainsRuleNotes[content.region] : undefined;
 }

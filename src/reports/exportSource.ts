@@ -30,8 +30,3 @@ export function createExportSource(detail: ScenarioDetail, options: ExportOption
     simulation: simulation && !isRunStale(detail, simulation) ? { ...simulation, content } : null,
   };
 }
-
-/** The first and last of a list by split: the two strategies that the headline compares. */
-export function selectOuterEntries<Entry>(entries: Entry[]): Entry[] {
-  return entries.filter((_, index) => index === 0 || index === entries.length - 1);
-}

@@ -1,8 +1,11 @@
+import { greatest } from 'd3-array';
+
 import { DEBT_FIRST_SPLIT_PCT, INVEST_FIRST_SPLIT_PCT, type ScenarioInputs } from '../engine';
 import { commonText } from '../locales/en/common';
 import { headlineText as text } from '../locales/en/resultsReport';
 import { getStrategyName } from '../locales/en/strategies';
-import { getHeadline } from '../scenario/headline';
+import { getHeadline, isDisplayedTie } from '../scenario/headline';
+import { selectOuterEntries } from '../scenario/strategies';
 import type { Headline } from '../scenario/types';
 import type { Formatter } from '../utils/formatter';
 import type { MoneyBasis } from './moneyBasis';
@@ -42,6 +45,19 @@ export function describeInevitableTie(inputs: ScenarioInputs): string | null {
   return lacksSpareCash(inputs) ? text.noSpareCash : null;
 }
 
+/** Names a hybrid that ends above both of the strategies that the headline compares; null when none does. */
+function describeHigherHybrid(
+  results: EndNetWorth[],
+  moneyBasis: MoneyBasis,
+  formatter: Formatter,
+): string | null {
+  const highest = greatest(results, (result) => result.endNetWorth) ?? results[0];
+  const outerNetWorth = Math.max(...selectOuterEntries(results).map((result) => result.endNetWorth));
+  const margin = moneyBasis.convertEndBalance(highest.endNetWorth - outerNetWorth);
+  if (isDisplayedTie(margin)) return null;
+  return text.higherHybrid(getStrategyName(highest.debtSplitPct), formatter.formatMoney(margin));
+}
+
 /** `results` are the unlocked strategies, by descending split. */
 export function createHeadlineText(
   results: EndNetWorth[],
@@ -53,9 +69,12 @@ export function createHeadlineText(
   const horizon = commonText.years(inputs.horizonYears);
   const returnRate = formatter.formatPercent(inputs.investment.expectedReturnPct);
   const caption = text.differenceCaption(horizon, moneyBasis.label);
+  const higherHybrid = describeHigherHybrid(results, moneyBasis, formatter);
 
   if (headline.kind === 'tie') {
-    const sentence = describeInevitableTie(inputs) ?? text.tie(returnRate);
+    const sentence = higherHybrid
+      ? `${text.outerTie(returnRate)} ${higherHybrid}`
+      : (describeInevitableTie(inputs) ?? text.tie(returnRate));
     return { caption, figure: text.tieFigure, sentence, subjectSplitPct: null };
   }
 
@@ -72,13 +91,14 @@ export function createHeadlineText(
   const { higherSplitPct, lowerSplitPct } = headline;
   const comparesBothEnds =
     Math.abs(higherSplitPct - lowerSplitPct) === DEBT_FIRST_SPLIT_PCT - INVEST_FIRST_SPLIT_PCT;
-  const predicate = comparesBothEnds
-    ? text.higher(returnRate)
-    : text.higherThan(getStrategyName(lowerSplitPct), returnRate);
+  const predicate =
+    comparesBothEnds && !higherHybrid
+      ? text.higher(returnRate)
+      : text.higherThan(getStrategyName(lowerSplitPct), returnRate);
   return {
     caption,
     figure,
-    sentence: `${getStrategyName(higherSplitPct)} ${predicate}`,
+    sentence: [getStrategyName(higherSplitPct), predicate, higherHybrid].filter(Boolean).join(' '),
     subjectSplitPct: higherSplitPct,
   };
 }

@@ -1,5 +1,6 @@
 import {
   calculateMinimumRepaymentBaseline,
+  INVEST_FIRST_SPLIT_PCT,
   MONTHS_PER_YEAR,
   type ProjectionTotals,
   type ScenarioInputs,
@@ -39,7 +40,11 @@ function describeSavings(result: ProjectionTotals, { inputs, baseline, moneyBasi
   const savedInterest = baseline.totalInterest - result.totalInterest;
   const savedMonthCount = result.debtFreeMonth === null ? 0 : baseline.debtFreeMonth - result.debtFreeMonth;
   const duration = savedMonthCount > 0 ? formatDuration(savedMonthCount) : null;
-  if (isDisplayedTie(savedInterest)) return duration ? text.timeSavings(duration) : text.noSavings;
+  if (isDisplayedTie(savedInterest)) {
+    // Time saved is unknown while the debt outlives the horizon.
+    if (result.debtFreeMonth === null) return text.noInterestSavings;
+    return duration ? text.timeSavings(duration) : text.noSavings;
+  }
 
   const interest = formatter.formatMoney(savedInterest);
   const sentence = duration ? text.savings(interest, duration) : text.interestSavings(interest);
@@ -82,6 +87,7 @@ export function createStrategyNotes(result: ProjectionTotals, context: NoteConte
     addNote(
       'idleCash',
       text.idleCash(formatBalance(idleOffsetCash.amount), formatMonth(idleOffsetCash.firstMonth)),
+      result.debtSplitPct !== INVEST_FIRST_SPLIT_PCT && text.idleCashEffect,
     );
   }
   if (!isDisplayedTie(result.capDivertedAmount)) {

@@ -1,4 +1,7 @@
-import type { Headline, RunSummary, StrategyResult } from './types';
+import { getPlanAllowances } from '../config/plans';
+import { calculateEndNetWorth, type ScenarioInputs } from '../engine';
+import { selectOuterEntries, selectUnlockedResults } from './strategies';
+import type { DeterministicRun, Headline, HeadlineSummary, RunSummary, StrategyResult } from './types';
 
 const SUMMARY_POINT_COUNT = 24;
 
@@ -28,8 +31,16 @@ export function getHeadline(results: { debtSplitPct: number; endNetWorth: number
   };
 }
 
+/** The end net worth of the two splits that a headline compares, without their series. */
+export function calculateOuterResults(inputs: ScenarioInputs, splitsPct: number[]) {
+  return selectOuterEntries(splitsPct).map((debtSplitPct) => ({
+    debtSplitPct,
+    endNetWorth: calculateEndNetWorth(inputs, debtSplitPct),
+  }));
+}
+
 /** The headline, and the headline's amount sampled evenly from the start to the horizon. */
-export function summarizeResults(results: StrategyResult[], currency: string): RunSummary {
+function summarizeResults(results: StrategyResult[]): HeadlineSummary {
   const headline = getHeadline(results);
   const firstSeries = results[0].series.netWorth;
   const lastSeries = results[results.length - 1].series.netWorth;
@@ -44,5 +55,17 @@ export function summarizeResults(results: StrategyResult[], currency: string): R
     const fraction = month % 1;
     return Math.round(getAmount(Math.floor(month)) * (1 - fraction) + getAmount(Math.ceil(month)) * fraction);
   });
-  return { headline, currency, points };
+  return { headline, points };
+}
+
+/** The list's summary for either plan, because the plan can change after the run is stored. */
+export function summarizeRun({ strategies: results, content }: DeterministicRun): RunSummary {
+  const freeResults = selectUnlockedResults(
+    results,
+    content.strategies,
+    getPlanAllowances('free').maxHybridCount,
+  );
+  const usesLockedHybrid = selectOuterEntries(results).some((result) => !freeResults.includes(result));
+  const summary = { ...summarizeResults(results), currency: content.currency };
+  return usesLockedHybrid ? { ...summary, freePlan: summarizeResults(freeResults) } : summary;
 }

@@ -1,9 +1,9 @@
 import type { z } from 'zod';
 
-import { MONTHS_PER_YEAR } from '../../../engine';
-import { validationText } from '../../../locales/en/validation';
-import { fieldSchemas } from '../../../scenario/fieldSchemas';
-import { parseDecimal } from '../../../utils/parseDecimal';
+import { MONTHS_PER_YEAR } from '../engine';
+import { validationText } from '../locales/en/validation';
+import { fieldSchemas } from './fieldSchemas';
+import { parseDecimal } from '../utils/parseDecimal';
 
 export type InputError = { message: string; isEmpty: boolean };
 /** `value` is NaN exactly when there is an `error`. */

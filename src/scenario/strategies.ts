@@ -25,3 +25,8 @@ export function selectUnlockedResults<Result extends { debtSplitPct: number }>(
   const splitsPct = listSplits(strategies, maxHybridCount);
   return results.filter((result) => splitsPct.includes(result.debtSplitPct));
 }
+
+/** The first and last of a list by split: the two strategies that the headline compares. */
+export function selectOuterEntries<Entry>(entries: Entry[]): Entry[] {
+  return entries.filter((_, index) => index === 0 || index === entries.length - 1);
+}

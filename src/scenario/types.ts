@@ -61,7 +61,10 @@ export type Headline =
   | { kind: 'tie' }
   | { kind: 'single'; amount: number; debtSplitPct: number };
 
-export type RunSummary = { headline: Headline; currency: string; points: number[] };
+export type HeadlineSummary = { headline: Headline; points: number[] };
+
+/** `freePlan` is present when the headline uses a hybrid that the free plan locks. */
+export type RunSummary = HeadlineSummary & { currency: string; freePlan?: HeadlineSummary };
 
 /** What the list shows. It holds no monthly series. */
 export type ScenarioSummary = {

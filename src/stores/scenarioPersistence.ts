@@ -14,10 +14,9 @@ import {
   updateScenario,
 } from '../database/scenarioRepository';
 import { serializeInputs } from '../engine';
-import { summarizeResults } from '../scenario/headline';
+import { summarizeRun } from '../scenario/headline';
 import { deriveScenarioInputs } from '../scenario/inputs';
 import { createDeterministicRun } from '../scenario/runs';
-import { selectUnlockedResults } from '../scenario/strategies';
 import type { Scenario, ScenarioContent, ScenarioDetail, ScenarioSummary } from '../scenario/types';
 import type { SqlConnection } from '../services/sqlite';
 import type { AppServices } from '../services/types';
@@ -92,8 +91,7 @@ export async function writeScenario(
   if (shouldRun || run?.inputsHash === inputsHash) {
     const runAt = previousRun?.runAt ?? now;
     run = await createDeterministicRun({ runAt, inputsHash, content, inputs });
-    const results = selectUnlockedResults(run.strategies, content.strategies, allowances.maxHybridCount);
-    await replaceDeterministicRun(connection, scenarioId, run, summarizeResults(results, content.currency));
+    await replaceDeterministicRun(connection, scenarioId, run, summarizeRun(run));
   }
 
   const simulation = await readSimulationRun(connection, scenarioId);

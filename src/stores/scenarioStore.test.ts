@@ -107,7 +107,7 @@ it('cascades a deletion to every dependent table', async () => {
   expect(Object.values(scenarioTables).flat()).toEqual([]);
 });
 
-it('lets only one of two concurrent duplicates take the last free slot', async () => {
+it('rejects the second of two concurrent duplicates that together exceed the plan limit', async () => {
   const { getState } = await openStore({ scenarios: [{ content: familyHome }, { content: carLoan }] });
 
   const outcomes = await Promise.allSettled(

@@ -67,5 +67,5 @@ export const DARK_COLORS: Record<ColorName, string> = {
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
 
-/** Below this window height, decorations shrink or give way to content. */
+/** Below this window height, decorations shrink or are hidden. */
 export const SHORT_WINDOW_HEIGHT = 700;

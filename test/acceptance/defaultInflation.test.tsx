@@ -104,12 +104,16 @@ describe('Fetch suggestion', () => {
   });
 });
 
-it.each(['21', '', 'abc'])('shows the allowed range and disables Save for "%s"', async (text) => {
+it.each([
+  ['21', 'Enter inflation from −5% to 20%'],
+  ['', 'Enter inflation from −5% to 20%'],
+  ['abc', 'That can’t be read as a number'],
+])('shows an error and disables Save for "%s"', async (text, message) => {
   await openInflationSheet();
 
   await enterText('Inflation', text);
 
-  expect(screen.getByText('Enter inflation from −5% to 20%')).toBeOnTheScreen();
+  expect(screen.getByText(message)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 

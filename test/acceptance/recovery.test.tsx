@@ -69,7 +69,7 @@ it('shows a way back after a render error', async () => {
   expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
 
   sparkline.mockRestore();
-  await pressControl('Back to scenarios');
+  await pressControl('Go back');
 
   expect(await screen.findByText('Family home')).toBeOnTheScreen();
 });

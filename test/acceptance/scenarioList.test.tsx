@@ -126,3 +126,27 @@ describe('damaged rows', () => {
     expect(await screen.findByText('This scenario can’t be opened')).toBeOnTheScreen();
   });
 });
+
+describe('a headline that uses a second hybrid', () => {
+  const scenarios = [
+    { content: createContent({ strategies: { investFirst: false, hybridSplitsPct: [50, 20] } }) },
+  ];
+
+  it('is shown on premium', async () => {
+    await renderApp({ scenarios, isPremium: true });
+
+    expect(await screen.findByText('Hybrid 20/80')).toBeOnTheScreen();
+  });
+
+  it('falls back to the first hybrid on the free plan', async () => {
+    await renderApp({ scenarios });
+
+    expect(await screen.findByRole('button', { name: /\+\$20,128, Hybrid 50\/50$/ })).toBeOnTheScreen();
+  });
+});
+
+it('labels its figure as future money while Today’s money is on', async () => {
+  await renderApp({ ...ONE_SCENARIO, settings: { isTodaysMoney: true } });
+
+  expect(await screen.findByText('Higher modelled net worth, in future money')).toBeOnTheScreen();
+});

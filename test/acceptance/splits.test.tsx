@@ -122,13 +122,15 @@ describe('Compare splits with premium', () => {
 describe('Compare splits on the free plan', () => {
   const freePlan = { isPremium: false };
 
-  it('gives figures for the first hybrid only, with no difference from the highest', async () => {
+  it('gives figures for both ends and the first hybrid only, with no difference from the highest', async () => {
     await openSplits({ content: createContent({ strategies: { hybridSplitsPct: [50, 30] } }) }, freePlan);
 
-    expect(screen.getByLabelText(/^To debt /)).toHaveAccessibleName(
+    expect(screen.getAllByLabelText(/^To debt /).map((row) => row.props.accessibilityLabel)).toEqual([
+      'To debt 0%, Debt-free Dec 2051, Net worth $1,058,803',
       'To debt 50%, Debt-free Apr 2044, Net worth $1,029,506',
-    );
-    expect(screen.getAllByLabelText(/^\d+% to debt, locked, Premium$/)).toHaveLength(10);
+      'To debt 100%, Debt-free Jul 2040, Net worth $1,009,378',
+    ]);
+    expect(screen.getAllByLabelText(/^\d+% to debt, locked, Premium$/)).toHaveLength(8);
   });
 
   it('reveals nothing when the slider moves to a locked split', async () => {
@@ -137,7 +139,11 @@ describe('Compare splits on the free plan', () => {
     await adjustSlider(SLIDER_LABEL, 'increment');
 
     expect(screen.getByText('Locked')).toBeOnTheScreen();
-    expect(screen.getAllByText(/\$/).map((text) => text.props.children)).toEqual(['$1,029,506']);
+    expect(screen.getAllByText(/\$/).map((text) => text.props.children)).toEqual([
+      '$1,058,803',
+      '$1,029,506',
+      '$1,009,378',
+    ]);
   });
 
   it('lets the user choose the free split, which locks the previous one', async () => {

@@ -18,13 +18,25 @@ export function DisclaimerLine() {
   );
 }
 
+type ResultLayoutProps = {
+  header: ReactNode;
+  /** A caveat that applies to every figure on the screen. It stays in view above the disclaimer. */
+  caveat?: string;
+  children: ReactNode;
+};
+
 /** The layout of every screen that shows a result. It keeps the disclaimer banner in view. */
-export function ResultLayout({ header, children }: { header: ReactNode; children: ReactNode }) {
+export function ResultLayout({ header, caveat, children }: ResultLayoutProps) {
   return (
     <Screen>
       {header}
       <View style={layoutStyles.fill}>{children}</View>
-      <BottomBar>
+      <BottomBar style={styles.banner}>
+        {caveat !== undefined && (
+          <AppText variant="caption" align="center">
+            {caveat}
+          </AppText>
+        )}
         <DisclaimerLine />
       </BottomBar>
     </Screen>
@@ -46,6 +58,7 @@ export function PanelSection({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
+  banner: { gap: 2, paddingVertical: 10, paddingHorizontal: 12 },
   disclaimer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   panelSection: { paddingHorizontal: 20, gap: 10 },
 });

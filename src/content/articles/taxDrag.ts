@@ -64,7 +64,7 @@ export const taxDragArticle: Article = {
       heading: 'Your marginal rate',
       topics: ['marginalRate'],
       paragraphs: [
-        'This is the tax on the next bit of income you earn, not the average on all of it. Pick the band that holds your yearly income, from a payslip or tax return, or type a rate to include state or provincial tax. The model uses it for every year. A higher rate means more tax on investments, and a larger saving on deductible interest.',
+        'This is the tax on the next bit of income you earn, not the average on all of it. Pick the band that holds your yearly income, from a payslip or tax return, or type a rate, such as a Canadian one that includes your province. In the UK and US, dividends and gains keep the rates of the nearest band: to add state tax, change the dividend credit and the rate on gains. The model uses it for every year. A higher rate means more tax on investments, and a larger saving on deductible interest.',
       ],
     },
     {
@@ -92,7 +92,7 @@ export const taxDragArticle: Article = {
       heading: 'The rate on gains',
       topics: ['capitalGainsRate'],
       paragraphs: [
-        'This rate applies to the part of the gain that counts. It is your marginal rate unless your region has its own, as the UK and US do. Enter another if you expect to sell in a year when your income is different.',
+        'This rate applies to the part of the gain that counts. It is your marginal rate unless your region has its own, as the UK and US do. Australia taxes gains above inflation at 30% or more. Enter another if you expect to sell in a year when your income is different.',
       ],
     },
     {

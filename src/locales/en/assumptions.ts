@@ -71,7 +71,7 @@ export const assumptionsText = {
   model: {
     sameMoney: {
       label: 'The same money',
-      text: 'Every strategy uses the same amount each month: the repayment plus your spare cash. Once the loan ends, all of it is invested.',
+      text: 'Every strategy uses the same amount each month: the repayment plus your spare cash. Once the loan ends, all of it is invested. Tax saved on deductible interest is added to it, and differs by strategy.',
     },
     steadyReturn: {
       label: 'A steady return',

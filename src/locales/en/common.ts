@@ -18,6 +18,8 @@ export const commonText = {
   todaysMoney: 'Today’s money',
   todaysMoneyDetail: (inflation: string) => `Takes out ${inflation} inflation a year`,
   inTodaysMoney: 'in today’s money',
+  /** For a figure that the Today’s money switch does not convert, while that switch is on. */
+  inFutureMoney: (caption: string) => `${caption}, in future money`,
   inMoneyOfYear: (year: string) => `in ${year} money`,
   chartStart: 'Start',
   chartHint: 'Hold and drag to read values',

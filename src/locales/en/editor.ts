@@ -92,7 +92,7 @@ export const editorText = {
     bandDetailWithGains: (rate: string, gainsRate: string) => `${rate} marginal rate, ${gainsRate} on gains`,
     marginalRateHints: {
       CA: 'The bands are federal only. Type your combined rate to include your province.',
-      US: 'The bands are federal only.',
+      US: 'The bands are federal only. To add state tax on investments, use More tax details.',
     } as Partial<Record<Region, string>>,
     deductibleDetail: 'Saves tax at your marginal rate',
     creditUnit: 'points off your rate',

@@ -15,6 +15,6 @@ export const recoveryText = {
   renderError: {
     title: 'Something went wrong',
     body: 'That screen couldn’t be shown. Your saved scenarios are safe.',
-    action: 'Back to scenarios',
+    action: 'Go back',
   },
 };

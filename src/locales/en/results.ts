@@ -42,6 +42,8 @@ export const resultsText = {
     title: 'How to read this',
     sameMoney: (repayment: string, surplus: string) =>
       `Every strategy uses the same amount each month: the repayment plus your spare cash, starting at ${repayment} plus ${surplus}. It continues after the loan ends, and is then all invested.`,
+    taxSaved:
+      'Tax saved on interest is added to your spare cash. A strategy that pays more interest saves more tax, so that part differs.',
     rateChange: (month: string, rate: string, repayment: string) =>
       `From ${month} the loan rate is ${rate}, and the repayment ${repayment} a month.`,
     laterRateChanges: 'Later changes are under Assumptions used.',
@@ -62,6 +64,7 @@ export const strategyNoteText = {
   interestSavings: (interest: string) => `Saves ${interest} of interest against minimum repayments alone.`,
   timeSavings: (duration: string) => `Saves ${duration} against minimum repayments alone.`,
   noSavings: 'Saves no interest or time against minimum repayments alone.',
+  noInterestSavings: 'Saves no interest against minimum repayments alone.',
   savingsHorizon: (endMonth: string) => `Interest is counted to ${endMonth}.`,
   clearable: (month: string) => `Portfolio could clear the loan in ${month}.`,
   remainingDebt: (amount: string, endMonth: string) => `${amount} is still owed in ${endMonth}.`,
@@ -71,7 +74,8 @@ export const strategyNoteText = {
   fullyOffset: (month: string) => `The loan is fully offset from ${month}.`,
   releasedOffsetInvested: 'Offset money that it no longer needs is invested.',
   idleCash: (amount: string, month: string) =>
-    `From ${month}, spare offset money sits idle as cash, reaching ${amount}. That counts against paying debt first.`,
+    `From ${month}, spare offset money sits idle as cash, reaching ${amount}.`,
+  idleCashEffect: 'That counts against paying debt first.',
   capDiverted: (amount: string) => `${amount} was invested instead, because of the overpayment limit.`,
 };
 

@@ -13,6 +13,9 @@ export const headlineText = {
     `ends here at a steady ${returnRate} return, excluding your home. Real returns vary.`,
   tie: (returnRate: string) =>
     `The strategies end with the same modelled net worth at a steady ${returnRate} return. Real returns vary.`,
+  outerTie: (returnRate: string) =>
+    `The first and last strategies end level at a steady ${returnRate} return. Real returns vary.`,
+  higherHybrid: (name: string, margin: string) => `${name} ends ${margin} above both.`,
   noDebt: 'There is no debt to pay down, so every strategy invests the same money.',
   noSpareCash: 'There is no spare cash to split, so every strategy does the same thing.',
 };
@@ -48,6 +51,12 @@ export const breakEvenText = {
 export const currentLawLabels: Partial<Record<Region, string>> = {
   AU: 'Under the July 2027 tax rule',
   NZ: 'With gains untaxed, as is usual',
+};
+
+/** Says which gains rule a figure uses, where the default rule differs from current law. */
+export const defaultGainsRuleNotes: Partial<Record<Region, string>> = {
+  AU: 'Uses the 50% discount on gains, which ends on 1 July 2027.',
+  NZ: 'Taxes gains in full, which New Zealand usually doesn’t.',
 };
 
 export const chartText = {

@@ -6,7 +6,7 @@ export const splitsText = {
     noDebt: 'No debt to repay',
     debtRemains: (month: string) => `Debt still open in ${month}`,
     lockedFigure: 'Locked',
-    lockedSentence: 'The free plan shows one split.',
+    lockedSentence: 'The free plan shows one hybrid split.',
   },
   slider: {
     label: 'Share of spare cash to debt',

@@ -12,7 +12,7 @@ export const regionOmissions: Record<Region, string> = {
   CA: 'The bands are federal only. Provincial tax is extra and large: to include it, type your combined rate. Leaves out the basic personal amount, dividend tax credits, any tax on pension accounts, and contribution limits.',
   HK: 'Leaves out allowances, the standard-rate cap on tax, and the limits on deducting home loan interest.',
   SG: 'Leaves out tax on gains from trading, any tax on CPF or SRS accounts, and contribution limits.',
-  NONE: 'No country’s rules are applied. Nothing is taxed unless you enter your own rates.',
+  NONE: 'No country’s rules are applied. Nothing is taxed until you enter a rate and switch on tax on income or gains under More tax details.',
 };
 
 const taxScheduleNames: Record<TaxScheduleId, string> = {

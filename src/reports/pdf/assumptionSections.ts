@@ -7,7 +7,7 @@ import { markup } from './markup';
 import type { Block, Section } from './pagination';
 import { estimateTextHeight, estimateTextWidth, TEXT_STYLES } from './typography';
 
-const MAX_LUMP_SUM_COUNT = 24;
+const MAX_LISTED_LUMP_SUM_COUNT = 24;
 const GROUP_TITLE_WIDTH = 48;
 const RULE_LABEL_WIDTH = 76;
 export const ENTRY_PADDING = 2;
@@ -67,14 +67,14 @@ function createRule({ label, text }: AssumptionRow, bodyWidth: number): Block {
 
 /** The earliest lump sums, then a row that accounts for the rest. */
 function summarizeLumpSums(rows: AssumptionRow[], { inputs, formatter }: ReportContext): AssumptionRow[] {
-  if (rows.length <= MAX_LUMP_SUM_COUNT) return rows;
+  if (rows.length <= MAX_LISTED_LUMP_SUM_COUNT) return rows;
   const { moreLumpSums } = pdfText.assumptions;
   const total = formatter.formatMoney(sum(inputs.lumpSums, ({ amount }) => amount));
   return [
-    ...rows.slice(0, MAX_LUMP_SUM_COUNT),
+    ...rows.slice(0, MAX_LISTED_LUMP_SUM_COUNT),
     {
       key: 'moreLumpSums',
-      label: moreLumpSums.label(rows.length - MAX_LUMP_SUM_COUNT),
+      label: moreLumpSums.label(rows.length - MAX_LISTED_LUMP_SUM_COUNT),
       text: moreLumpSums.text(rows.length, total),
       isProse: true,
     },

@@ -1,5 +1,6 @@
 import { compareText } from '../../locales/en/compare';
 import { getStrategyName } from '../../locales/en/strategies';
+import { describeDefaultGainsRule } from '../../reports/currentLawText';
 import { isDisplayedTie } from '../../scenario/headline';
 import { formatYearMonth } from '../../utils/dates';
 import type { Formatter } from '../../utils/formatter';
@@ -39,7 +40,7 @@ export function describeMoneyIn(
   return hasLargerRepayment ? `${sentence} ${text.largerRepayment}` : sentence;
 }
 
-/** What limits the comparison: unequal periods, debts, strategies or money bases. */
+/** What limits the comparison: unequal periods, debts, strategies, money bases or gains rules. */
 export function listCaveats(comparison: Comparison, isTodaysMoney: boolean): string[] {
   const { sides, difference, sharedSplitsPct } = comparison;
   const [first, second] = sides;
@@ -62,5 +63,12 @@ export function listCaveats(comparison: Comparison, isTodaysMoney: boolean): str
     caveats.push(text.sharedStrategies);
   }
   if (isTodaysMoney && !comparison.canUseTodaysMoney) caveats.push(text.noTodaysMoney);
+
+  const gainsRules = sides.map(({ run }) => describeDefaultGainsRule(run.content));
+  if (gainsRules[0] && gainsRules[0] === gainsRules[1]) caveats.push(text.bothScenarios(gainsRules[0]));
+  else
+    caveats.push(
+      ...gainsRules.flatMap((rule, index) => (rule ? text.oneScenario(sides[index].name, rule) : [])),
+    );
   return caveats;
 }

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { StrategyMarker } from '../../components/charts/SeriesMarker';
 import { AppText, FigureText } from '../../components/common/AppText';
-import { calculateEndNetWorth } from '../../engine';
-import { usePlanAllowances } from '../../hooks/useStores';
+import { usePlanAllowances, useSettings } from '../../hooks/useStores';
+import { commonText } from '../../locales/en/common';
 import { editorText } from '../../locales/en/editor';
 import { getStrategyName } from '../../locales/en/strategies';
-import { getHeadline } from '../../scenario/headline';
+import { calculateOuterResults, getHeadline } from '../../scenario/headline';
 import { deriveScenarioInputs } from '../../scenario/inputs';
 import { listSplits } from '../../scenario/strategies';
 import type { Headline, ScenarioContent } from '../../scenario/types';
@@ -18,13 +18,9 @@ import { useEditorFormatter, useEditorState } from './editorContext';
 /** From here, whole units do not fit beside Run on the narrowest phone. */
 const MIN_COMPACT_AMOUNT = 1e8;
 
-/** The headline compares the two outer splits, so no other is calculated. */
 function calculateHeadline(content: ScenarioContent, maxHybridCount: number): Headline {
-  const inputs = deriveScenarioInputs(content);
-  const results = listSplits(content.strategies, maxHybridCount)
-    .filter((_, index, splitsPct) => index === 0 || index === splitsPct.length - 1)
-    .map((debtSplitPct) => ({ debtSplitPct, endNetWorth: calculateEndNetWorth(inputs, debtSplitPct) }));
-  return getHeadline(results);
+  const splitsPct = listSplits(content.strategies, maxHybridCount);
+  return getHeadline(calculateOuterResults(deriveScenarioInputs(content), splitsPct));
 }
 
 type HeadlineText = { caption: string; figure: string; debtSplitPct?: number; spokenSummary?: string };
@@ -54,6 +50,7 @@ function describeHeadline(headline: Headline, formatter: Formatter): HeadlineTex
 export function LiveHeadline({ isCompact }: { isCompact?: boolean }) {
   const formatter = useEditorFormatter();
   const { maxHybridCount } = usePlanAllowances();
+  const isTodaysMoney = useSettings((settings) => settings.isTodaysMoney);
   const content = useDeferredValue(
     useEditorState((state) => (state.issues.length === 0 ? state.content : null)),
     null,
@@ -76,7 +73,7 @@ export function LiveHeadline({ isCompact }: { isCompact?: boolean }) {
           maxFontSizeMultiplier={maxFontSizeMultiplier}
           style={layoutStyles.shrink}
         >
-          {caption}
+          {isTodaysMoney ? commonText.inFutureMoney(caption) : caption}
         </AppText>
       </View>
       <FigureText variant={isCompact ? 'labelStrong' : 'title'} maxFontSizeMultiplier={maxFontSizeMultiplier}>

@@ -16,7 +16,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { getNow } = useServices();
   const updateSettings = useUpdateSettings();
   const [isChecked, setIsChecked] = useState(false);
-  // On a short screen the mark gives way, so that the no-advice statement is in view beside the checkbox.
+  // On a short screen the mark is hidden, so that the no-advice statement is in view beside the checkbox.
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
 
   async function acceptDisclaimer() {

@@ -10,6 +10,7 @@ import { ScenarioLoader } from '../../components/results/ScenarioLoader';
 import { usePlanAllowances } from '../../hooks/useStores';
 import { resultsText as text } from '../../locales/en/results';
 import type { ScreenProps } from '../../navigation/types';
+import { describeDefaultGainsRule } from '../../reports/currentLawText';
 import type { ScenarioDetail } from '../../scenario/types';
 import { layoutStyles } from '../../styles/theme';
 import { DeterministicTab } from './deterministic/DeterministicTab';
@@ -36,6 +37,9 @@ function ScenarioResults({ detail }: { detail: ScenarioDetail }) {
     { value: 'uncertainty', label: text.tabs.uncertainty, icon: canSimulate ? undefined : 'lock-closed' },
   ];
 
+  // The Deterministic tab gives the figure under current law, and the locked tab shows only an example.
+  const caveat = tab === 'uncertainty' && canSimulate ? describeDefaultGainsRule(detail.content) : undefined;
+
   const actions = (
     <>
       <IconButton
@@ -53,7 +57,7 @@ function ScenarioResults({ detail }: { detail: ScenarioDetail }) {
   );
 
   return (
-    <ResultLayout header={header}>
+    <ResultLayout header={header} caveat={caveat}>
       {/* Hidden and not unmounted, so that a trial and the chart's mode survive a visit to the other tab. */}
       <View style={tab === 'deterministic' ? layoutStyles.fill : styles.hidden}>
         {detail.run ? <DeterministicTab detail={detail} run={detail.run} /> : <NotRunState detail={detail} />}

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import { ScreenHeader } from '../../components/common/Header';
 import { ResultLayout } from '../../components/results/ResultLayout';
 import { ScenarioLoader } from '../../components/results/ScenarioLoader';
+import { describeDefaultGainsRule } from '../../reports/currentLawText';
 import { NotRunState } from './NotRunState';
 import type { RunProps } from './useRunReport';
 
@@ -18,7 +19,10 @@ export function RunDetailScreen({ scenarioId, title, Body }: RunDetailScreenProp
   return (
     <ScenarioLoader scenarioId={scenarioId} title={title}>
       {(detail) => (
-        <ResultLayout header={<ScreenHeader title={title} isFlat={detail.run !== null} />}>
+        <ResultLayout
+          header={<ScreenHeader title={title} isFlat={detail.run !== null} />}
+          caveat={detail.run ? describeDefaultGainsRule(detail.run.content) : undefined}
+        >
           {detail.run ? <Body detail={detail} run={detail.run} /> : <NotRunState detail={detail} />}
         </ResultLayout>
       )}

@@ -8,6 +8,8 @@ import { Badge } from '../../components/common/Notice';
 import { Touchable } from '../../components/common/Touchable';
 import { RegionDisc } from '../../components/regions/RegionDisc';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useEntitlement, useSettings } from '../../hooks/useStores';
+import { commonText } from '../../locales/en/common';
 import { regionNames } from '../../locales/en/regions';
 import { scenariosText } from '../../locales/en/scenarios';
 import { getStrategyName } from '../../locales/en/strategies';
@@ -48,12 +50,17 @@ type ScenarioCardProps = { summary: ScenarioSummary; onOpen(): void; onOpenMenu(
 
 export function ScenarioCard({ summary, onOpen, onOpenMenu }: ScenarioCardProps) {
   const styles = useStyles();
-  const { name, region, run } = summary;
+  const { name, region } = summary;
+  const isFreePlan = useEntitlement((state) => state.entitlement === 'free');
+  const isTodaysMoney = useSettings((settings) => settings.isTodaysMoney);
+  const run = summary.run && isFreePlan ? { ...summary.run, ...summary.run.freePlan } : summary.run;
   const sparklineWidth = Math.min(
     MAX_SPARKLINE_WIDTH,
     useWindowDimensions().width * SPARKLINE_WIDTH_FRACTION,
   );
-  const { caption, figure, debtSplitPct } = describeHeadline(run?.headline, useFormatter(run?.currency));
+  const { figure, debtSplitPct, ...text } = describeHeadline(run?.headline, useFormatter(run?.currency));
+  const caption =
+    isTodaysMoney && debtSplitPct !== undefined ? commonText.inFutureMoney(text.caption) : text.caption;
   const strategyName = debtSplitPct === undefined ? undefined : getStrategyName(debtSplitPct);
   const date = run
     ? scenariosText.runDate(formatInstantDate(run.runAt))

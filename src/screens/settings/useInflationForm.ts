@@ -8,8 +8,8 @@ import { useShowToast } from '../../hooks/useToast';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { settingsText } from '../../locales/en/settings';
 import { fieldSchemas } from '../../scenario/fieldSchemas';
+import { readNumber } from '../../scenario/readNumber';
 import { fetchInflationSuggestion } from '../../services/inflation/fetchInflationSuggestion';
-import { parseDecimal } from '../../utils/parseDecimal';
 import { useDefaultRegion } from './useDefaultRegion';
 
 const MAX_FRACTION_DIGITS = 6;
@@ -28,9 +28,8 @@ export function useInflationForm() {
   /** A response is ignored unless its request has this number. */
   const requestNumberRef = useRef(0);
 
-  const parsed = parseDecimal(inputText, decimalSeparator);
-  const validation = fieldSchemas.inflationPct.safeParse('value' in parsed ? parsed.value : undefined);
-  const suggestion = fetchedFigure?.value === validation.data ? fetchedFigure : null;
+  const { value, error } = readNumber(inputText, fieldSchemas.inflationPct, decimalSeparator);
+  const suggestion = fetchedFigure?.value === value ? fetchedFigure : null;
 
   function fillField(valuePct: number, figure: InflationFigure | null) {
     setInputText(formatNumber(valuePct, MAX_FRACTION_DIGITS));
@@ -44,7 +43,7 @@ export function useInflationForm() {
 
   return {
     inputText,
-    error: validation.error?.issues[0].message,
+    error: error?.message,
     /** The fetched figure, while the field holds its value. */
     suggestion,
     isFetching,
@@ -72,7 +71,6 @@ export function useInflationForm() {
 
     /** Resolves to whether the value was valid and has been stored. */
     saveValue: async () =>
-      validation.success &&
-      updateSettings({ defaultInflationPct: validation.data, fetchedInflation: suggestion }),
+      !error && updateSettings({ defaultInflationPct: value, fetchedInflation: suggestion }),
   };
 }

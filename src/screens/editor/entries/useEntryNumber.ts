@@ -4,7 +4,7 @@ import type { z } from 'zod';
 
 import { useFormatter } from '../../../hooks/useFormatter';
 import { formatInputNumber } from '../../../utils/formatInputNumber';
-import { readNumber } from '../form/readNumber';
+import { readNumber } from '../../../scenario/readNumber';
 
 /** The number input of an entry's sheet. Being empty is shown as an error only after `submitValue`. */
 export function useEntryNumber(initialValue: number | undefined, schema: z.ZodType<number>) {

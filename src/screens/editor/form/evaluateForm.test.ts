@@ -101,3 +101,13 @@ it.each([
 
   expect(issues.map((issue) => issue.name)).toEqual(['balance', name]);
 });
+
+it('keeps a saved cap without an end when a rate change is added', () => {
+  const saved = createContent({
+    loan: { overpaymentCap: { kind: 'percent', annualLimit: 10, endYearMonth: null } },
+  });
+
+  const { content } = evaluateForm({ ...createFormValues(saved, formatter), rateChanges }, '.');
+
+  expect(content.loan.overpaymentCap.endYearMonth).toBeNull();
+});

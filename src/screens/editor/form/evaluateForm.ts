@@ -7,7 +7,7 @@ import { type ContentIssue, findCrossFieldIssues } from '../../../scenario/schem
 import type { ScenarioContent } from '../../../scenario/types';
 import { findFixedRateEnd } from './createFormValues';
 import { type FieldName, type FieldNameOfType, type FormValues, VALUE_NAMES } from './formValues';
-import { type InputError, type NumberReading, readNumber, readTerm } from './readNumber';
+import { type InputError, type NumberReading, readNumber, readTerm } from '../../../scenario/readNumber';
 
 /** `index` identifies the entry when the field is a list. */
 export type FormIssue = InputError & { name: FieldName; index?: number };

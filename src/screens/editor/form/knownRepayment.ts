@@ -4,7 +4,7 @@ import { optionText } from '../../../locales/en/options';
 import { fieldSchemas } from '../../../scenario/fieldSchemas';
 import { formatDuration } from '../../../utils/dates';
 import type { Formatter } from '../../../utils/formatter';
-import { readNumber } from './readNumber';
+import { readNumber } from '../../../scenario/readNumber';
 
 /** The term that `repaymentText` implies, or why there is none. Empty text gives neither. */
 export function readKnownRepayment(

@@ -51,8 +51,8 @@ function SplitSlider({ label, splitPct, onChange, onRemove }: SplitSliderProps) 
         label={label}
         value={splitPct}
         valueText={text.split(splitPct)}
-        min={INVEST_FIRST_SPLIT_PCT}
-        max={DEBT_FIRST_SPLIT_PCT}
+        min={INVEST_FIRST_SPLIT_PCT + SPLIT_STEP_PCT}
+        max={DEBT_FIRST_SPLIT_PCT - SPLIT_STEP_PCT}
         step={SPLIT_STEP_PCT}
         colors={['debtFirst', 'investFirst']}
         onChange={onChange}

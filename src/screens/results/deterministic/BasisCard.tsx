@@ -27,6 +27,7 @@ export function BasisCard({ report }: { report: RunReport }) {
   return (
     <Card title={text.title}>
       <IconNote icon="wallet-outline" text={text.sameMoney(repayment, surplus)} />
+      {inputs.loan.interestDeductible && <IconNote icon="receipt-outline" text={text.taxSaved} />}
       {rateChanges !== null && <IconNote icon="trending-up-outline" text={rateChanges} />}
       <IconNote
         icon="pulse-outline"

@@ -2,14 +2,15 @@ import { useMemo } from 'react';
 
 import { AppText } from '../../../components/common/AppText';
 import { Notice } from '../../../components/common/Notice';
-import { createReturnTrial } from '../../../engine';
 import { useRunScenario } from '../../../hooks/useRunScenario';
+import { useSettings } from '../../../hooks/useStores';
+import { useUpdateSettings } from '../../../hooks/useUpdateSettings';
 import { resultsText } from '../../../locales/en/results';
 import { currentLawLabels } from '../../../locales/en/resultsReport';
 import { getStrategyName } from '../../../locales/en/strategies';
 import { getConvertedHeadline } from '../../../reports/headlineText';
-import { deriveScenarioInputs } from '../../../scenario/inputs';
-import { applyCurrentGainsLaw } from '../../../scenario/tax';
+import { calculateOuterResults } from '../../../scenario/headline';
+import { applyCurrentGainsLaw, deriveTaxInputs, rememberGainsRule } from '../../../scenario/tax';
 import type { ScenarioContent } from '../../../scenario/types';
 import type { RunProps, RunReport } from '../useRunReport';
 
@@ -26,22 +27,30 @@ export function CurrentLawLine(props: CurrentLawLineProps) {
 function CurrentLawNotice({ detail, report, content }: CurrentLawLineProps & { content: ScenarioContent }) {
   const { results, inputs, moneyBasis, formatter, isStale } = report;
   const { runScenario, isRunning } = useRunScenario(detail);
-  const firstSplitPct = results[0].debtSplitPct;
-  const lastSplitPct = results[results.length - 1].debtSplitPct;
-  const projectAtReturn = useMemo(
-    () => createReturnTrial(deriveScenarioInputs(content), [...new Set([firstSplitPct, lastSplitPct])]),
-    [content, firstSplitPct, lastSplitPct],
+  const updateSettings = useUpdateSettings();
+  const currentLawRegions = useSettings((settings) => settings.currentLawRegions);
+  // `inputs` holds the trial's return while there is one.
+  const currentLawResults = useMemo(
+    () =>
+      calculateOuterResults(
+        { ...inputs, tax: deriveTaxInputs(content.region, content.tax) },
+        results.map((result) => result.debtSplitPct),
+      ),
+    [content, inputs, results],
   );
 
+  function adoptCurrentLaw() {
+    void runScenario(content);
+    void updateSettings({ currentLawRegions: rememberGainsRule(currentLawRegions, content.region, true) });
+  }
+
   const shownHeadline = getConvertedHeadline(results, moneyBasis);
-  const headline = getConvertedHeadline(projectAtReturn(inputs.investment.expectedReturnPct), moneyBasis);
+  const headline = getConvertedHeadline(currentLawResults, moneyBasis);
   const shownHigherSplitPct = shownHeadline.kind === 'difference' ? shownHeadline.higherSplitPct : null;
   const isOrderChanged = headline.kind === 'difference' && headline.higherSplitPct !== shownHigherSplitPct;
   const color = isStale ? 'textSecondary' : 'textPrimary';
   // A stale run's content is older than the saved scenario, so saving it would discard the user's changes.
-  const action = isStale
-    ? undefined
-    : { label: text.use, onPress: () => runScenario(content), isLoading: isRunning };
+  const action = isStale ? undefined : { label: text.use, onPress: adoptCurrentLaw, isLoading: isRunning };
 
   return (
     <Notice action={action}>
