@@ -5,7 +5,6 @@ import { Sparkline } from '../../components/charts/Sparkline';
 import { AppText, FigureText } from '../../components/common/AppText';
 import { IconButton } from '../../components/common/Button';
 import { Badge } from '../../components/common/Notice';
-import { Touchable } from '../../components/common/Touchable';
 import { RegionDisc } from '../../components/regions/RegionDisc';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useEntitlement, useSettings } from '../../hooks/useStores';
@@ -19,6 +18,7 @@ import { createThemedStyles, layoutStyles } from '../../styles/theme';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../styles/tokens';
 import { formatInstantDate } from '../../utils/dates';
 import type { Formatter } from '../../utils/formatter';
+import { TapTarget } from './TapTarget';
 
 const SPARKLINE_WIDTH_FRACTION = 0.2;
 const MAX_SPARKLINE_WIDTH = 140;
@@ -77,7 +77,7 @@ export function ScenarioCard({ summary, onOpen, onOpenMenu }: ScenarioCardProps)
 
   return (
     <View>
-      <Touchable label={label.filter(Boolean).join(', ')} onPress={onOpen} style={styles.card}>
+      <TapTarget label={label.filter(Boolean).join(', ')} onTap={onOpen} style={styles.card}>
         <View style={styles.titleRow}>
           <RegionDisc region={region} />
           <View style={layoutStyles.fill}>
@@ -117,7 +117,7 @@ export function ScenarioCard({ summary, onOpen, onOpenMenu }: ScenarioCardProps)
             />
           )}
         </View>
-      </Touchable>
+      </TapTarget>
       {/* A sibling of the card, so that a screen reader can reach it separately. */}
       <View style={styles.menu}>
         <IconButton

@@ -10,6 +10,9 @@ import { scenariosText } from '../../locales/en/scenarios';
 import { useTheme } from '../../styles/theme';
 import { type ColorName, RADII, SPACING } from '../../styles/tokens';
 
+/** Both actions must fit beside part of the card. */
+const ACTION_MAX_FONT_SCALE = 1.3;
+
 type SwipeActionsProps = { itemId: string; onDuplicate(): void; onDelete(): void; children: ReactNode };
 
 /** Reveals Duplicate and Delete on a swipe to the left. The card's menu offers the same actions. */
@@ -33,7 +36,7 @@ export function SwipeActions({ itemId, onDuplicate, onDelete, children }: SwipeA
         style={[styles.action, { backgroundColor: colors[fill] }]}
       >
         <Icon name={icon} color={color} />
-        <AppText variant="captionStrong" color={color}>
+        <AppText variant="captionStrong" color={color} maxFontSizeMultiplier={ACTION_MAX_FONT_SCALE}>
           {label}
         </AppText>
       </Touchable>
