@@ -9,12 +9,22 @@ export async function flushTasks() {
   await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
 }
 
+/**
+ * On mount and on a tab change, the tab navigator starts a mocked 16 ms animation, whose end starts a 32 ms
+ * timer that updates its state. Each is awaited in turn, so the update is inside `act` even if timers run late.
+ */
+export async function waitForTabTimers() {
+  for (const durationMs of [20, 40]) {
+    await act(() => new Promise((resolve) => setTimeout(resolve, durationMs)));
+  }
+}
+
 /** Starts the app on whatever `services` holds. With new services, that is a fresh install. */
 export async function launchApp(services = createTestServices()) {
   const App = createApp({ ...services, DatePicker: NativeDatePicker });
   render(<App />);
   await waitFor(() => expect(screen.queryAllByRole('heading')).not.toHaveLength(0));
-  await flushTasks();
+  await waitForTabTimers();
   return services;
 }
 

@@ -33,12 +33,6 @@ async function goBackNatively() {
   await flushTasks();
 }
 
-/** The tab navigator updates its state 32 ms after mounting, which must fall inside act(). */
-async function restartAndSettle(services) {
-  await restartApp(services);
-  await act(() => new Promise((resolve) => setTimeout(resolve, 100)));
-}
-
 async function readStoredDraft(services) {
   const [row] = await services.storage.queryRows("SELECT value FROM appState WHERE key = 'editorDraft'");
   return row ? JSON.parse(row.value) : null;
@@ -110,7 +104,7 @@ describe('the draft', () => {
     await enterText('Interest rate', '45');
     await changeAppState('background');
 
-    await restartAndSettle(services);
+    await restartApp(services);
 
     expect(screen.getByLabelText('Interest rate')).toHaveDisplayValue('45');
     expect(screen.getByText('Your unsaved changes were restored')).toBeOnTheScreen();
@@ -127,7 +121,7 @@ describe('the draft', () => {
   it('of a saved scenario updates that scenario once restored', async () => {
     const services = await launchChangedEditor();
     await changeAppState('background');
-    await restartAndSettle(services);
+    await restartApp(services);
 
     await runScenario();
 
@@ -142,7 +136,7 @@ describe('the draft', () => {
     await changeAppState('background');
     await saveScenario();
 
-    await restartAndSettle(services);
+    await restartApp(services);
 
     expect(screen.getByText('1 of 3 free scenarios saved')).toBeOnTheScreen();
   });
@@ -164,7 +158,7 @@ describe('the draft', () => {
       `UPDATE appState SET value = json_set(value, '$.formValues.lumpSums', 7) WHERE key = 'editorDraft'`,
     );
 
-    await restartAndSettle(services);
+    await restartApp(services);
 
     expect(await screen.findByLabelText('Balance')).toHaveDisplayValue('520,000');
     expect(await readStoredDraft(services)).toBeNull();
