@@ -104,12 +104,13 @@ function CursorMarker({ scale, line: { values, color, shape, stroke }, cursorInd
   const size = stroke === 'dashed' ? 8 : POINT_MARKER_SIZE;
   const positionStyle = useAnimatedStyle(() => {
     const index = cursorIndex.get();
-    if (index === null || index >= values.length) return { opacity: 0 };
+    const isVisible = index !== null && index < values.length;
+    const pointIndex = isVisible ? index : 0;
     return {
-      opacity: 1,
+      opacity: isVisible ? 1 : 0,
       transform: [
-        { translateX: getPointX(scale, index) - size / 2 },
-        { translateY: getValueY(scale, values[index]) - size / 2 },
+        { translateX: getPointX(scale, pointIndex) - size / 2 },
+        { translateY: getValueY(scale, values[pointIndex]) - size / 2 },
       ],
     };
   });

@@ -13,12 +13,15 @@ export function estimateLabelWidth(label: string): number {
   return Math.ceil(label.length * CHARACTER_WIDTH) + LABEL_GAP;
 }
 
-/** Centres each label on its point, inside the chart. One that would overlap is dropped; the last never is. */
-function positionLabels(ticks: AxisTick[], scale: ChartScale, chartWidth: number) {
+/** Centres each label on its point, from `minLeft` to the chart's edge. One that would overlap is dropped; the last never is. */
+function positionLabels(ticks: AxisTick[], scale: ChartScale, minLeft: number, chartWidth: number) {
   const positioned: { label: string; left: number; width: number }[] = [];
   for (const { index, label } of [...ticks].reverse()) {
     const width = estimateLabelWidth(label);
-    const left = Math.max(0, Math.min(chartWidth - width - LABEL_GAP, getPointX(scale, index) - width / 2));
+    const left = Math.max(
+      minLeft,
+      Math.min(chartWidth - width - LABEL_GAP, getPointX(scale, index) - width / 2),
+    );
     const nextLeft = positioned.at(-1)?.left ?? Infinity;
     if (left + width <= nextLeft) positioned.push({ label, left, width });
   }
@@ -41,8 +44,8 @@ export function ChartLabels({ scale, width, inset, valueLabels, xTicks, annotati
     maxFontSizeMultiplier: MAX_FONT_SCALE,
   } as const;
 
-  const renderRow = (ticks: AxisTick[], top: number) =>
-    positionLabels(ticks, scale, width).map(({ label, left, width: labelWidth }) => (
+  const renderRow = (ticks: AxisTick[], top: number, minLeft: number) =>
+    positionLabels(ticks, scale, minLeft, width).map(({ label, left, width: labelWidth }) => (
       <View
         key={left}
         style={[
@@ -68,8 +71,9 @@ export function ChartLabels({ scale, width, inset, valueLabels, xTicks, annotati
           {label}
         </AppText>
       ))}
-      {renderRow(xTicks, scale.plot.bottom + 8)}
-      {renderRow(annotations, scale.plot.top - LABEL_HEIGHT)}
+      {renderRow(xTicks, scale.plot.bottom + 8, 0)}
+      {/* The top value label can be on this row, to the left of the plot. */}
+      {renderRow(annotations, scale.plot.top - LABEL_HEIGHT, scale.plot.left)}
     </View>
   );
 }
