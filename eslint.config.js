@@ -51,6 +51,8 @@ const HERMES_MISSING_PROPERTIES = [
   { object: 'Intl', property: 'PluralRules' },
   { object: 'Intl', property: 'Segmenter' },
   { property: 'throwIfAborted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', property: 'DisplayNames' },
   { object: 'AbortSignal', property: 'timeout' },
   { object: 'AbortSignal', property: 'any' },
 ].map((entry) => ({ ...entry, message: 'Missing or incomplete on Hermes; Jest and Chromium hide that.' }));
@@ -79,6 +81,15 @@ module.exports = defineConfig([
         {
           selector: "Literal[value='web']",
           message: 'src/ is written for phones. Browser code lives in dev/.',
+        },
+        {
+          selector: "JSXAttribute[name.name='role'][value.value='slider']",
+          message: 'iOS maps role="slider" to no trait. Use accessibilityRole="adjustable" alone.',
+        },
+        {
+          selector:
+            "CallExpression[callee.name=/^(memo|forwardRef)$/] CallExpression[callee.name='useEffectEvent']",
+          message: 'The renderer never updates an effect event declared in a memo or forwardRef component.',
         },
       ],
     },

@@ -41,7 +41,7 @@ test('the section pills and the footer scroll to their targets', async ({ page }
   await pressControl(page, 'New scenario');
   const balanceInput = page.getByRole('textbox', { name: 'Balance' });
 
-  await pressControl(page, 'Go to Horizon');
+  await pressControl(page, 'Go to Horizon', 'radio');
   await expect(page.getByRole('textbox', { name: 'Inflation' })).toBeInViewport();
   await expect(balanceInput).not.toBeInViewport();
 

@@ -48,7 +48,7 @@ test('a new scenario', async ({ page }) => {
 test('a saved scenario, its errors and leaving it', async ({ page }) => {
   await editScenario(page, familyHome);
   await captureState(page, 'editor', { includesTablet: true });
-  await captureState(page, 'editor-tax', { prepare: () => pressControl(page, 'Go to Tax') });
+  await captureState(page, 'editor-tax', { prepare: () => pressControl(page, 'Go to Tax', 'radio') });
   await enterText(page, 'Interest rate', '45');
   await enterText(page, 'Balance', '5 mil');
   await pressControl(page, '2 entries to check: Balance');

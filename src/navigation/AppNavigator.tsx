@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useSettings, useStores } from '../hooks/useStores';
 import { commonText } from '../locales/en/common';
@@ -60,6 +61,7 @@ export function AppNavigator() {
   const isOnboarded = useSettings(
     (settings) => settings.disclaimerAcceptedAt !== null && settings.defaultRegion !== null,
   );
+  const isMotionReduced = useReducedMotion();
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const theme = {
     ...baseTheme,
@@ -68,7 +70,15 @@ export function AppNavigator() {
 
   return (
     <NavigationContainer theme={theme} initialState={initialState}>
-      <Stack.Navigator screenOptions={{ headerShown: false, title: commonText.appName }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          title: commonText.appName,
+          animation: isMotionReduced ? 'fade' : 'default',
+          // iOS 26 goes back on a swipe anywhere, which competes with sliders and charts. The edge swipe remains.
+          fullScreenGestureEnabled: false,
+        }}
+      >
         {isOnboarded ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -83,7 +93,7 @@ export function AppNavigator() {
             <Stack.Screen
               name="Paywall"
               component={PaywallScreen}
-              options={{ animation: 'slide_from_bottom' }}
+              options={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
             />
             <Stack.Screen name="Legal" component={LegalScreen} />
             <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />

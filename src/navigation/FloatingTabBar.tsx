@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
-import { AppText } from '../components/common/AppText';
+import { FigureText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { Touchable, type TouchableProps } from '../components/common/Touchable';
 import { useScenarioCreation } from '../hooks/useScenarioCreation';
@@ -21,6 +21,8 @@ const TAB_ICONS = {
   Settings: 'settings',
 } as const;
 const PRESSED_SCALE = 0.88;
+/** iOS has no trait for `tab` or `tablist`. VoiceOver announces the children of a `tabbar` as tabs. */
+const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : undefined;
 
 function SpringTouchable({ children, ...touchableProps }: TouchableProps) {
   const scale = useSharedValue(1);
@@ -83,23 +85,16 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
         style={styles.tab}
       >
         <Icon name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} size={24} color={color} />
-        <AppText
-          variant="caption"
-          color={color}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.2}
-          style={styles.tabLabel}
-        >
+        <FigureText variant="caption" color={color} maxFontSizeMultiplier={1.2} style={styles.tabLabel}>
           {commonText.tabs[name]}
-        </AppText>
+        </FigureText>
       </SpringTouchable>
     );
   });
 
   return (
     <View style={[styles.overlay, { bottom: bottomMargin }]}>
-      <View style={[styles.bar, { height }]}>
+      <View accessibilityRole={BAR_ROLE} collapsable={false} style={[styles.bar, { height }]}>
         <View role="tablist" style={styles.tabGroup}>
           {tabs.slice(0, 2)}
         </View>

@@ -25,8 +25,14 @@ const variantStyles = StyleSheet.create({
 
 export type TextVariant = keyof typeof variantStyles;
 
+/** iOS offers text sizes above 350%, at which no word fits a line. The layouts support 200%. */
+export const MAX_FONT_SCALE = 2;
 /** The largest styles are legible already, and scale less so that an amount still fits one line. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, largeTitle: 1.4, amount: 1.5 };
+const VARIANT_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  largeTitle: 1.4,
+  amount: 1.5,
+};
 
 export type AppTextProps = TextProps & {
   variant?: TextVariant;
@@ -44,7 +50,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={VARIANT_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[variantStyles[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />
@@ -52,6 +58,20 @@ export function AppText({
 }
 
 /** A figure that shrinks to fit, and never wraps. */
-export function FigureText(props: AppTextProps) {
-  return <AppText numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.5} {...props} />;
+export function FigureText({ style, ...props }: AppTextProps) {
+  return (
+    <AppText
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      minimumFontScale={0.5}
+      style={[styles.figure, style]}
+      {...props}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  // Fitting scales the font but not `lineHeight`. If rounding leaves the frame shorter than that fixed
+  // line, no font size fits, and iOS draws the text at 4 points.
+  figure: { lineHeight: undefined, includeFontPadding: false },
+});

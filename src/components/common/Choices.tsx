@@ -87,7 +87,8 @@ export function SwitchRow({ title, detail, isOn, onChange, leading, accessory }:
       </View>
       {accessory}
       <Switch
-        aria-label={title}
+        // The native switch ignores aria-label.
+        accessibilityLabel={title}
         value={isOn}
         onValueChange={onChange}
         hitSlop={10}

@@ -1,11 +1,11 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { commonText } from '../../locales/en/common';
-import { useTheme } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { PathDrawing } from './PathDrawing';
+import { Spinner } from './Spinner';
 
 type EmptyStateProps = {
   icon: IconName;
@@ -31,15 +31,7 @@ export function EmptyState({ icon, title, body, action }: EmptyStateProps) {
 }
 
 export function LoadingState() {
-  const { colors } = useTheme();
-  return (
-    <ActivityIndicator
-      size="large"
-      color={colors.accent}
-      aria-label={commonText.loading}
-      style={styles.loading}
-    />
-  );
+  return <Spinner size="large" label={commonText.loading} style={styles.loading} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,8 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { HelpTopic } from '../../config/helpTopics';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles, layoutStyles } from '../../styles/theme';
 import { RADII } from '../../styles/tokens';
 import { AppText } from './AppText';
@@ -44,7 +45,7 @@ export function Field({ label, helpTopic, hint, error, children }: FieldProps & 
 
 export function FieldError({ message }: { message: string }) {
   const styles = useFieldStyles();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   return (
     <View style={styles.error}>
       <Icon name="alert-circle" size={16} color="danger" />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { HelpTopic } from '../../config/helpTopics';
 import { commonText } from '../../locales/en/common';
@@ -8,6 +8,12 @@ import { IconButton } from './Button';
 /** A "?" that opens the Learn section for `topic`. Its 44-point target overhangs, so it adds no height. */
 export function HelpButton({ topic, subject }: { topic: HelpTopic; subject: string }) {
   const navigation = useNavigation();
+
+  function openTopic() {
+    Keyboard.dismiss();
+    navigation.navigate('Article', { topic });
+  }
+
   return (
     <View style={styles.overhang}>
       <IconButton
@@ -15,7 +21,7 @@ export function HelpButton({ topic, subject }: { topic: HelpTopic; subject: stri
         size={20}
         color="textSecondary"
         label={commonText.help(subject)}
-        onPress={() => navigation.navigate('Article', { topic })}
+        onPress={openTopic}
       />
     </View>
   );

@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { commonText } from '../../locales/en/common';
@@ -7,7 +7,7 @@ import { createThemedStyles, useTheme } from '../../styles/theme';
 import { FONT_FAMILIES } from '../../styles/tokens';
 import { formatInputNumber } from '../../utils/formatInputNumber';
 import { parseDecimal } from '../../utils/parseDecimal';
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 import { useFieldStyles } from './Field';
 import { Touchable } from './Touchable';
 
@@ -48,6 +48,9 @@ export function FilledInput({
         accessibilityHint={suffix}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
+        // iOS takes its caret colour from the selection. Android would paint it opaque behind the text.
+        selectionColor={Platform.select({ ios: colors.accent })}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[styles.input, inputProps.value === '' && styles.placeholder]}
         onFocus={(event) => {
           setIsFocused(true);

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createThemedStyles, layoutStyles } from '../../styles/theme';
 import { MIN_TOUCH_SIZE, RADII } from '../../styles/tokens';
 import { AppText } from './AppText';
@@ -19,9 +20,10 @@ type NoticeProps = {
 /** A note inside a card or panel, with an optional action. */
 export function Notice({ icon, title, children, isEmphasized, action }: NoticeProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.notice, isEmphasized && styles.emphasized]}>
-      <View style={styles.message}>
+      <View style={[styles.message, isLargeText && styles.fullWidth]}>
         {icon && <Icon name={icon} size={20} color={isEmphasized ? 'accentText' : 'textSecondary'} />}
         <View style={layoutStyles.fill}>
           {title !== undefined && <AppText variant="labelStrong">{title}</AppText>}
@@ -57,8 +59,11 @@ export function Badge({ label, icon }: { label: string; icon?: IconName }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 10,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 10,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: 14,
     borderRadius: RADII.input,
@@ -66,6 +71,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   emphasized: { backgroundColor: colors.accentTint },
   message: { flex: 1, flexDirection: 'row', gap: 10, paddingVertical: 11 },
+  // Wraps the action onto its own line.
+  fullWidth: { minWidth: '100%' },
   filledAction: { marginVertical: 8, marginRight: -4 },
   badge: {
     flexDirection: 'row',

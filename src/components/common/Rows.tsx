@@ -1,6 +1,7 @@
 import { Children, Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { commonText } from '../../locales/en/common';
 import { layoutStyles } from '../../styles/theme';
 import { AppText } from './AppText';
@@ -38,19 +39,14 @@ export function RowGroup({ title, children }: { title?: string; children: ReactN
   );
 }
 
+type RowTextProps = { title: string; detail?: string; isDestructive?: boolean; children?: ReactNode };
+
 /** A title over an optional detail line, filling the rest of a row. */
-export function RowText({
-  title,
-  detail,
-  isDestructive,
-}: {
-  title: string;
-  detail?: string;
-  isDestructive?: boolean;
-}) {
+export function RowText({ title, detail, isDestructive, children }: RowTextProps) {
   return (
     <View style={layoutStyles.fill}>
       <AppText color={isDestructive ? 'danger' : 'textPrimary'}>{title}</AppText>
+      {children}
       {detail !== undefined && (
         <AppText variant="caption" color="textSecondary">
           {detail}
@@ -84,11 +80,18 @@ export function ListRow({
   accessory,
 }: ListRowProps) {
   const label = [title, value, isLocked && commonText.premium].filter(Boolean).join(', ');
+  const isValueStacked = useIsLargeText() && value !== undefined;
   return (
     <Touchable label={label} accessibilityHint={detail} onPress={() => onPress()} style={styles.listRow}>
       <IconTile name={icon} color={isDestructive ? 'danger' : 'accentText'} />
-      <RowText title={title} detail={detail} isDestructive={isDestructive} />
-      {value !== undefined && (
+      <RowText title={title} detail={detail} isDestructive={isDestructive}>
+        {isValueStacked && (
+          <AppText variant="label" color="textSecondary">
+            {value}
+          </AppText>
+        )}
+      </RowText>
+      {value !== undefined && !isValueStacked && (
         <AppText variant="label" color="textSecondary" align="right" style={styles.listValue}>
           {value}
         </AppText>

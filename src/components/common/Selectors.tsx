@@ -1,13 +1,25 @@
-import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { type LayoutRectangle, ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
+import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { createThemedStyles } from '../../styles/theme';
 import { type ColorName, RADII, SPACING } from '../../styles/tokens';
 import { playSelectionHaptic } from '../../utils/haptics';
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-export type SelectorOption<Value> = { value: Value; label: string; icon?: IconName };
+/** A tab has a fixed share of the width, and its one word must not break. */
+const TAB_MAX_FONT_SCALE = 1.3;
+
+export type SelectorOption<Value> = {
+  value: Value;
+  label: string;
+  /** What a screen reader says in place of `label`. */
+  spokenLabel?: string;
+  icon?: IconName;
+};
 
 type SelectorProps<Value> = {
   /** Names the group for a screen reader. */
@@ -23,19 +35,21 @@ type ItemAppearance = {
   selectedTextColor: ColorName;
   style: StyleProp<ViewStyle>;
   selectedStyle: StyleProp<ViewStyle>;
+  onItemLayout?(index: number, layout: LayoutRectangle): void;
 };
 
 function SelectorItems<Value>(props: SelectorProps<Value> & ItemAppearance) {
-  const { options, onChange, role, textVariant } = props;
+  const { options, onChange, role, textVariant, onItemLayout } = props;
   const styles = useStyles();
-  return options.map((option) => {
+  return options.map((option, index) => {
     const isSelected = option.value === props.value;
     const color = isSelected ? props.selectedTextColor : 'textSecondary';
     return (
       <Touchable
         key={option.label}
         role={role}
-        label={option.label}
+        label={option.spokenLabel ?? option.label}
+        onLayout={onItemLayout && (({ nativeEvent }) => onItemLayout(index, nativeEvent.layout))}
         {...(role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
         onPress={() => {
           playSelectionHaptic();
@@ -48,6 +62,7 @@ function SelectorItems<Value>(props: SelectorProps<Value> & ItemAppearance) {
           variant={isSelected ? `${textVariant}Strong` : textVariant}
           color={color}
           align="center"
+          maxFontSizeMultiplier={role === 'tab' ? TAB_MAX_FONT_SCALE : MAX_FONT_SCALE}
           style={styles.itemText}
         >
           {option.label}
@@ -74,12 +89,32 @@ export function SegmentedControl<Value>(props: SelectorProps<Value>) {
   );
 }
 
-/** Centred pills that scroll sideways when they do not fit. Give it the full width of its panel. */
+/** Centred pills. When they do not fit they scroll, to centre the selection. Give it the full width of its panel. */
 export function PillSelector<Value>(props: SelectorProps<Value>) {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const { width, onLayout } = useMeasuredWidth();
+  const isMotionReduced = useReducedMotion();
+  const [pillCenters, setPillCenters] = useState<Partial<Record<number, number>>>({});
+  const selectedCenter = pillCenters[props.options.findIndex((option) => option.value === props.value)];
+
+  useEffect(() => {
+    if (selectedCenter === undefined) return;
+    const x = Math.max(0, SPACING.small + selectedCenter - width / 2);
+    scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
+  }, [selectedCenter, width, isMotionReduced]);
+
+  function storePillCenter(index: number, layout: LayoutRectangle) {
+    setPillCenters((centers) => ({ ...centers, [index]: layout.x + layout.width / 2 }));
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
+      alwaysBounceHorizontal={false}
+      keyboardShouldPersistTaps="handled"
+      onLayout={onLayout}
       showsHorizontalScrollIndicator={false}
       style={styles.pillScroll}
       contentContainerStyle={styles.pillContent}
@@ -92,6 +127,7 @@ export function PillSelector<Value>(props: SelectorProps<Value>) {
           selectedTextColor="onAccent"
           style={styles.pill}
           selectedStyle={styles.filled}
+          onItemLayout={storePillCenter}
         />
       </View>
     </ScrollView>

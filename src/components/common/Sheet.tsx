@@ -16,6 +16,8 @@ import { ToastHost } from './ToastHost';
 const SLIDE_DURATION_MS = 240;
 const DISMISS_DISTANCE = 90;
 const DISMISS_VELOCITY = 900;
+/** The title does not scroll, so at its longest it must leave room for the content. */
+const TITLE_MAX_FONT_SCALE = 1.3;
 
 export type SheetProps = {
   isOpen: boolean;
@@ -75,14 +77,17 @@ function SheetContent({ isOpen, title, onClose, footer, children }: SheetProps) 
   const swipeDown = Gesture.Pan()
     .activeOffsetY(8)
     .onUpdate((event) => offset.set(Math.max(0, event.translationY)))
-    .onEnd((event) => {
+    .onEnd((event, didSucceed) => {
       offset.set(withTiming(0));
-      if (event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY) scheduleOnRN(onClose);
+      const isDismissal = event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY;
+      if (didSucceed && isDismissal) scheduleOnRN(onClose);
     });
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, for which the sheet is already padded.
+      keyboardVerticalOffset={-insets.bottom}
       style={[styles.backdrop, { paddingTop: insets.top + SPACING.gutter }]}
     >
       <Pressable style={StyleSheet.absoluteFill} onPress={onClose} accessible={false} tabIndex={-1} />
@@ -95,7 +100,12 @@ function SheetContent({ isOpen, title, onClose, footer, children }: SheetProps) 
           <View collapsable={false}>
             <View style={styles.handle} />
             <View style={styles.titleRow}>
-              <AppText variant="title" role="heading" numberOfLines={3} style={layoutStyles.fill}>
+              <AppText
+                variant="title"
+                role="heading"
+                maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+                style={layoutStyles.fill}
+              >
                 {title}
               </AppText>
               <IconButton icon="close" color="textSecondary" label={commonText.close} onPress={onClose} />
@@ -103,6 +113,7 @@ function SheetContent({ isOpen, title, onClose, footer, children }: SheetProps) 
           </View>
         </GestureDetector>
         <ScrollView
+          alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           style={styles.scroll}
           contentContainerStyle={styles.content}

@@ -1,3 +1,4 @@
+import { useEffect, useReducer } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -42,6 +43,10 @@ export function Slider({
   const { width, onLayout } = useMeasuredWidth();
   const travel = width - THUMB_SIZE;
   const draggedValue = useSharedValue<number | null>(null);
+  const [releaseCount, countRelease] = useReducer((count: number) => count + 1, 0);
+
+  // The thumb returns to `value` only after React has rendered the last step, so it never jumps back.
+  useEffect(() => draggedValue.set(null), [releaseCount, draggedValue]);
 
   function snapToStep(rawValue: number): number {
     'worklet';
@@ -63,7 +68,7 @@ export function Slider({
 
   function releaseThumb() {
     'worklet';
-    draggedValue.set(null);
+    scheduleOnRN(countRelease);
   }
 
   // A vertical movement fails the drag, so the surrounding scroll view keeps it.
@@ -84,7 +89,7 @@ export function Slider({
     <GestureDetector gesture={Gesture.Race(drag, tap)}>
       <View
         accessible
-        role="slider"
+        // Not role="slider": it would take precedence, and iOS maps it to no trait.
         accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={Math.floor(min)}

@@ -60,10 +60,12 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     position: 'absolute',
     left: SPACING.gutter,
     right: SPACING.gutter,
-    alignItems: 'center',
+    flexDirection: 'row',
+    justifyContent: 'center',
     pointerEvents: 'none',
   },
   toast: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

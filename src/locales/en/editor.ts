@@ -22,6 +22,7 @@ export const editorText = {
     strategies: 'Strategies',
     details: 'Details',
   },
+  sectionsLabel: 'Sections',
   goToSection: (title: string) => `Go to ${title}`,
   exampleNote: 'Example assumptions. Change them to your own.',
   disclosures: {

@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { Fragment, useEffect, useRef, useState } from 'react';
-import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
+import { AccessibilityInfo, type LayoutChangeEvent, type ScrollView, View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { ScreenHeader } from '../../components/common/Header';
@@ -12,6 +13,7 @@ import { calculateReadingMinutes } from '../../content/readingTime';
 import type { Article, ProseSection } from '../../content/types';
 import { useExampleFormatter } from '../../hooks/useExampleFormatter';
 import { learnText } from '../../locales/en/learn';
+import type { ScreenProps } from '../../navigation/types';
 import { createThemedStyles, layoutStyles } from '../../styles/theme';
 import { RADII, SPACING } from '../../styles/tokens';
 import { ExampleCard } from './ExampleCard';
@@ -21,9 +23,22 @@ type MarkedSectionProps = { section: ProseSection; onLayout(event: LayoutChangeE
 
 function MarkedSection({ section, onLayout }: MarkedSectionProps) {
   const styles = useStyles();
+  const navigation = useNavigation<ScreenProps<'Article'>['navigation']>();
+  const labelRef = useRef<View>(null);
+
+  // The system moves screen-reader focus to the top of a screen when its transition ends.
+  useEffect(
+    () =>
+      navigation.addListener('transitionEnd', ({ data }) => {
+        if (!data.closing && labelRef.current)
+          AccessibilityInfo.sendAccessibilityEvent(labelRef.current, 'focus');
+      }),
+    [navigation],
+  );
+
   return (
     <View role="group" aria-label={learnText.markedSection} onLayout={onLayout} style={styles.marked}>
-      <View style={[layoutStyles.row, styles.markedLabel]}>
+      <View ref={labelRef} accessible style={[layoutStyles.row, styles.markedLabel]}>
         <Icon name="help-circle" size={18} color="accentText" />
         <AppText variant="labelStrong" color="accentText" style={layoutStyles.shrink}>
           {learnText.markedSection}

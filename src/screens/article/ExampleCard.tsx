@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ChartLegend } from '../../components/charts/ChartLegend';
 import { AppText, FigureText } from '../../components/common/AppText';
@@ -6,11 +6,12 @@ import { Card } from '../../components/common/Card';
 import { Icon } from '../../components/common/Icon';
 import { Notice } from '../../components/common/Notice';
 import { DividedList } from '../../components/common/Rows';
+import { Spinner } from '../../components/common/Spinner';
 import type { WorkedExample } from '../../content/types';
 import { useChunkedRun } from '../../hooks/useChunkedRun';
 import { commonText } from '../../locales/en/common';
 import { learnText } from '../../locales/en/learn';
-import { layoutStyles, useTheme } from '../../styles/theme';
+import { layoutStyles } from '../../styles/theme';
 import type { Formatter } from '../../utils/formatter';
 import { EXAMPLE_CHART_HEIGHT, ExampleChart } from './ExampleChart';
 import { formatFigure } from './formatFigure';
@@ -36,7 +37,6 @@ function FigureRow({ label, value }: { label: string; value: string }) {
 
 /** Calculates `example` on mount. Its height is the same before and after, so a scroll position stays valid. */
 export function ExampleCard({ example, formatter }: { example: WorkedExample; formatter: Formatter }) {
-  const { colors } = useTheme();
   const { status, result, restartRun } = useChunkedRun(example.calculate);
 
   return (
@@ -48,7 +48,7 @@ export function ExampleCard({ example, formatter }: { example: WorkedExample; fo
         <AppText variant="labelStrong">{example.chartCaption}</AppText>
         <View style={styles.chartArea}>
           {result && <ExampleChart example={example} result={result} formatter={formatter} />}
-          {status === 'running' && <ActivityIndicator color={colors.accent} aria-label={text.calculating} />}
+          {status === 'running' && <Spinner label={text.calculating} />}
           {status === 'failed' && (
             <Notice action={{ label: commonText.retry, onPress: restartRun }}>{text.failed}</Notice>
           )}

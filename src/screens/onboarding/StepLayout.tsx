@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/common/Button';
 import { BottomBar, Screen, ScrollBody } from '../../components/common/Screen';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { commonText } from '../../locales/en/common';
 import { onboardingText } from '../../locales/en/onboarding';
 import { createThemedStyles, layoutStyles } from '../../styles/theme';
@@ -16,6 +17,8 @@ type StepLayoutProps = { stepNumber: number; onBack?(): void; footer: ReactNode;
 export function StepLayout({ stepNumber, onBack, footer, children }: StepLayoutProps) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  // With large text, a fixed footer would leave almost no room for the content.
+  const shouldScrollFooter = useIsLargeText();
   return (
     <Screen>
       <View style={[layoutStyles.contentColumn, styles.header, { marginTop: top }]}>
@@ -34,8 +37,17 @@ export function StepLayout({ stepNumber, onBack, footer, children }: StepLayoutP
         </View>
         <View style={styles.side} />
       </View>
-      <ScrollBody bottomInset={0}>{children}</ScrollBody>
-      <BottomBar>{footer}</BottomBar>
+      {shouldScrollFooter ? (
+        <ScrollBody>
+          {children}
+          {footer}
+        </ScrollBody>
+      ) : (
+        <>
+          <ScrollBody bottomInset={0}>{children}</ScrollBody>
+          <BottomBar>{footer}</BottomBar>
+        </>
+      )}
     </Screen>
   );
 }

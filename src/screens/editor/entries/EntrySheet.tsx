@@ -4,9 +4,9 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { Sheet } from '../../../components/common/Sheet';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { editorText } from '../../../locales/en/editor';
 import { entryText } from '../../../locales/en/editorEntries';
-import { layoutStyles } from '../../../styles/theme';
 import { SPACING } from '../../../styles/tokens';
 
 /** What a list passes to the sheet that edits one of its entries. */
@@ -39,6 +39,7 @@ export function EntrySheet({
   children,
 }: EntrySheetProps) {
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  useAnnouncement(isConfirmingClose && isOpen ? entryText.discardQuestion : undefined);
 
   function requestClose() {
     Keyboard.dismiss();
@@ -48,10 +49,10 @@ export function EntrySheet({
 
   const footer = isConfirmingClose ? (
     <>
-      <AppText variant="bodyStrong" role="alert" align="center" style={styles.question}>
+      <AppText variant="bodyStrong" align="center" style={styles.question}>
         {entryText.discardQuestion}
       </AppText>
-      <View style={layoutStyles.row}>
+      <View style={styles.buttons}>
         <Button
           label={editorText.leave.discard}
           variant="dangerText"
@@ -61,19 +62,19 @@ export function EntrySheet({
         <Button
           label={editorText.leave.keepEditing}
           onPress={() => setIsConfirmingClose(false)}
-          style={layoutStyles.fill}
+          style={styles.primary}
         />
       </View>
     </>
   ) : (
-    <View style={layoutStyles.row}>
+    <View style={styles.buttons}>
       {entry !== undefined && (
         <Button label={entryText.remove} variant="dangerText" onPress={onRemove} style={styles.secondary} />
       )}
       <Button
         label={entry === undefined ? entryText.add : entryText.update}
         onPress={onSubmit}
-        style={layoutStyles.fill}
+        style={styles.primary}
       />
     </View>
   );
@@ -87,5 +88,7 @@ export function EntrySheet({
 const styles = StyleSheet.create({
   fields: { gap: SPACING.gap },
   question: { paddingTop: SPACING.gap },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.small },
+  primary: { flexGrow: 1 },
   secondary: { paddingHorizontal: SPACING.gutter },
 });

@@ -28,6 +28,13 @@ export function useEntryNumber(initialValue: number | undefined, schema: z.ZodTy
     error,
     hasChanged: text !== initialText,
     submitValue,
-    inputProps: { ref: inputRef, value: text, onChangeText: setText, isInvalid: error !== undefined },
+    inputProps: {
+      ref: inputRef,
+      value: text,
+      onChangeText: setText,
+      isInvalid: error !== undefined,
+      // The iOS decimal pad has no return key, so this adds a Done button above it.
+      returnKeyType: 'done' as const,
+    },
   };
 }

@@ -1,6 +1,6 @@
 import { range } from 'd3-array';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
 import { Icon, type IconName } from '../../../components/common/Icon';
@@ -36,6 +36,11 @@ export function MonthPicker({ value, firstMonth, lastMonth, onChange }: MonthPic
   const [year, setYear] = useState(Math.min(lastYear, Math.max(firstYear, getYear(value ?? firstMonth))));
   const text = editorText.monthPicker;
 
+  function changeYear(nextYear: number) {
+    setYear(nextYear);
+    AccessibilityInfo.announceForAccessibility(String(nextYear));
+  }
+
   return (
     <View style={styles.picker}>
       <View style={styles.yearRow}>
@@ -43,16 +48,14 @@ export function MonthPicker({ value, firstMonth, lastMonth, onChange }: MonthPic
           icon="chevron-back"
           label={text.previousYear}
           isDisabled={year <= firstYear}
-          onPress={() => setYear(year - 1)}
+          onPress={() => changeYear(year - 1)}
         />
-        <AppText variant="heading" aria-live="polite">
-          {year}
-        </AppText>
+        <AppText variant="heading">{year}</AppText>
         <YearButton
           icon="chevron-forward"
           label={text.nextYear}
           isDisabled={year >= lastYear}
-          onPress={() => setYear(year + 1)}
+          onPress={() => changeYear(year + 1)}
         />
       </View>
       <View style={styles.months}>
