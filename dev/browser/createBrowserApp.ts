@@ -22,6 +22,11 @@ async function applyFaults(sql: string): Promise<void> {
   if (stalledSql && sql.includes(stalledSql)) await new Promise(() => undefined);
 }
 
+function getNow(): Date {
+  if (window.preview.isClockFailing) throw new Error('Injected clock failure');
+  return new Date();
+}
+
 /** Seeds once per tab, so that a reload finds what the app stored. */
 async function prepareDatabase(services: AppServices, { seed, setupSql }: PreviewOptions): Promise<void> {
   if (sessionStorage.getItem(SEEDED_STORAGE_KEY)) return;
@@ -36,7 +41,13 @@ async function prepareDatabase(services: AppServices, { seed, setupSql }: Previe
 
 export async function createBrowserApp(billing: FakeBilling) {
   const options = window.previewOptions ?? {};
-  window.preview = { billing, failingSql: null, stalledSql: null, isFileWriteFailing: false };
+  window.preview = {
+    billing,
+    failingSql: null,
+    stalledSql: null,
+    isFileWriteFailing: false,
+    isClockFailing: false,
+  };
   document.head.appendChild(document.createElement('style')).textContent = PREVIEW_CSS;
   if (options.seed?.isPremium) billing.setEntitlement('premium');
   if (options.billingMode) billing.setMode(options.billingMode);
@@ -48,6 +59,7 @@ export async function createBrowserApp(billing: FakeBilling) {
     databaseFile: interceptStatements(deviceServices.databaseFile, applyFaults),
     files: browserFiles,
     DatePicker: BrowserDatePicker,
+    getNow,
     isOnline: async () => navigator.onLine,
     // A browser has no native views to restyle.
     setNativeAppearance: () => undefined,

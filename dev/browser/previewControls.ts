@@ -17,6 +17,8 @@ export type PreviewControls = {
   /** A statement that contains this text never finishes. */
   stalledSql: string | null;
   isFileWriteFailing: boolean;
+  /** The clock throws, which makes the editor fail to render. */
+  isClockFailing: boolean;
 };
 
 declare global {

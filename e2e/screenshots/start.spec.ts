@@ -8,7 +8,14 @@ import {
   smallestScenario,
 } from '../../test/fixtures/scenarios';
 import { captureState } from '../support/capture';
-import { getVisibleText, openPreview, pressControl, test } from '../support/preview';
+import {
+  getVisibleText,
+  openPreview,
+  openScenario,
+  pressControl,
+  swipeCardLeft,
+  test,
+} from '../support/preview';
 
 const ratesRise = createContent({ name: 'If rates rise', loan: { annualRatePct: 8.5 } });
 
@@ -60,4 +67,51 @@ test('a database from a newer version', async ({ page }) => {
 test('an unreadable database', async ({ page }) => {
   await openPreview(page, { seed: {}, setupSql: 'DROP TABLE appState' });
   await captureState(page, 'recovery-unreadable');
+});
+
+test('swipe actions and a toast on the list', async ({ page }) => {
+  await openPreview(page, { seed: { scenarios: [{ content: familyHome }], isPremium: true } });
+  await swipeCardLeft(page, 'Family home');
+  await captureState(page, 'scenarios-swipe');
+  await pressControl(page, 'Duplicate');
+
+  await page.evaluate(() => Object.assign(window.preview, { failingSql: 'DELETE FROM scenario' }));
+  await captureState(page, 'scenarios-delete-failed', {
+    async prepare() {
+      await pressControl(page, 'Options for Family home copy');
+      await pressControl(page, 'Delete');
+      await pressControl(page, 'Delete scenario');
+      await expect(page.getByRole('alert')).toContainText('Couldn’t delete');
+    },
+  });
+});
+
+test('a scenario that is loading', async ({ page }) => {
+  await openPreview(page, { seed: { scenarios: [{ content: familyHome }] } });
+  await page.evaluate(() => Object.assign(window.preview, { stalledSql: 'FROM lumpSum' }));
+  await openScenario(page, 'Family home');
+  await captureState(page, 'results-loading');
+});
+
+test('an unreadable scenario', async ({ page }) => {
+  await openPreview(page, {
+    seed: { scenarios: [{ content: familyHome }] },
+    setupSql: "UPDATE loan SET frequency = ''",
+  });
+  await openScenario(page, 'Family home');
+  await expect(getVisibleText(page, 'This scenario can’t be opened')).toBeVisible();
+  await captureState(page, 'results-unreadable');
+});
+
+test.describe(() => {
+  test.use({ expectedErrorPattern: /Injected clock failure/ });
+
+  test('a render error', async ({ page }) => {
+    await openPreview(page, { seed: {} });
+    await page.addStyleTag({ content: '#error-toast, #error-overlay { display: none; }' });
+    await page.evaluate(() => Object.assign(window.preview, { isClockFailing: true }));
+    await pressControl(page, 'New scenario');
+    await expect(getVisibleText(page, 'Something went wrong')).toBeVisible();
+    await captureState(page, 'recovery-render-error');
+  });
 });

@@ -1,9 +1,8 @@
-import { selectOuterEntries } from '../../scenario/strategies';
+import { selectOuterEntries, selectUnlockedResults } from '../../scenario/strategies';
 import { sum } from 'd3-array';
 
 import { MONTHS_PER_YEAR } from '../../engine';
 import { pdfText } from '../../locales/en/export';
-import { selectUnlockedResults } from '../../scenario/strategies';
 import type { SimulationRun } from '../../scenario/types';
 import { createYearTicks } from '../timeAxis';
 import { createPercentileTable, createTailRows, createUncertaintyHeadline } from '../uncertaintyRows';
