@@ -34,7 +34,8 @@ type ItemAppearance = {
   textVariant: 'label' | 'body';
   selectedTextColor: ColorName;
   style: StyleProp<ViewStyle>;
-  selectedStyle: StyleProp<ViewStyle>;
+  /** The shape drawn behind the selected item. It may be smaller than the touch target. */
+  indicatorStyle: StyleProp<ViewStyle>;
   onItemLayout?(index: number, layout: LayoutRectangle): void;
 };
 
@@ -55,8 +56,9 @@ function SelectorItems<Value>(props: SelectorProps<Value> & ItemAppearance) {
           playSelectionHaptic();
           onChange(option.value);
         }}
-        style={[styles.item, props.style, isSelected && props.selectedStyle]}
+        style={[styles.item, props.style]}
       >
+        {isSelected && <View style={[styles.indicator, props.indicatorStyle]} />}
         {option.icon && <Icon name={option.icon} size={14} color={color} />}
         <AppText
           variant={isSelected ? `${textVariant}Strong` : textVariant}
@@ -83,14 +85,19 @@ export function SegmentedControl<Value>(props: SelectorProps<Value>) {
         textVariant="label"
         selectedTextColor="onAccent"
         style={styles.segment}
-        selectedStyle={styles.filled}
+        indicatorStyle={styles.segmentIndicator}
       />
     </View>
   );
 }
 
+type PillSelectorProps<Value> = SelectorProps<Value> & {
+  /** The space before the first pill and after the last. */
+  inset?: number;
+};
+
 /** Centred pills. When they do not fit they scroll, to centre the selection. Give it the full width of its panel. */
-export function PillSelector<Value>(props: SelectorProps<Value>) {
+export function PillSelector<Value>({ inset = SPACING.small, ...props }: PillSelectorProps<Value>) {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   const { width, onLayout } = useMeasuredWidth();
@@ -100,9 +107,9 @@ export function PillSelector<Value>(props: SelectorProps<Value>) {
 
   useEffect(() => {
     if (selectedCenter === undefined) return;
-    const x = Math.max(0, SPACING.small + selectedCenter - width / 2);
+    const x = Math.max(0, inset + selectedCenter - width / 2);
     scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
-  }, [selectedCenter, width, isMotionReduced]);
+  }, [inset, selectedCenter, width, isMotionReduced]);
 
   function storePillCenter(index: number, layout: LayoutRectangle) {
     setPillCenters((centers) => ({ ...centers, [index]: layout.x + layout.width / 2 }));
@@ -117,7 +124,7 @@ export function PillSelector<Value>(props: SelectorProps<Value>) {
       onLayout={onLayout}
       showsHorizontalScrollIndicator={false}
       style={styles.pillScroll}
-      contentContainerStyle={styles.pillContent}
+      contentContainerStyle={[styles.pillContent, { paddingHorizontal: inset }]}
     >
       <View role="radiogroup" aria-label={props.label} style={styles.row}>
         <SelectorItems
@@ -126,7 +133,7 @@ export function PillSelector<Value>(props: SelectorProps<Value>) {
           textVariant="label"
           selectedTextColor="onAccent"
           style={styles.pill}
-          selectedStyle={styles.filled}
+          indicatorStyle={styles.pillIndicator}
           onItemLayout={storePillCenter}
         />
       </View>
@@ -144,7 +151,7 @@ export function UnderlinedTabs<Value>(props: SelectorProps<Value>) {
         textVariant="body"
         selectedTextColor="accentText"
         style={styles.tab}
-        selectedStyle={styles.selectedTab}
+        indicatorStyle={styles.tabIndicator}
       />
     </View>
   );
@@ -154,7 +161,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row' },
   item: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   itemText: { flexShrink: 1 },
-  filled: { backgroundColor: colors.accentFill },
+  indicator: { position: 'absolute', left: 0, right: 0, backgroundColor: colors.accentFill },
   segmentTrack: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -162,11 +169,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.input + 1,
     backgroundColor: colors.surfaceInset,
   },
-  segment: { flexGrow: 1, paddingHorizontal: 6, borderRadius: RADII.input - 2 },
+  segment: { flexGrow: 1, paddingHorizontal: 6 },
+  segmentIndicator: { top: 0, bottom: 0, borderRadius: RADII.input - 2 },
   pillScroll: { flexGrow: 0 },
-  pillContent: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.small },
-  pill: { paddingHorizontal: 14, borderRadius: RADII.pill },
+  pillContent: { flexGrow: 1, justifyContent: 'center' },
+  pill: { paddingHorizontal: 14, paddingVertical: 8 },
+  pillIndicator: { top: 4, bottom: 4, borderRadius: RADII.pill },
   tabList: { borderBottomWidth: 1, borderBottomColor: colors.divider },
-  tab: { flex: 1, marginBottom: -1, borderBottomWidth: 2, borderBottomColor: 'transparent' },
-  selectedTab: { borderBottomColor: colors.accentFill },
+  tab: { flex: 1, marginBottom: -1 },
+  tabIndicator: { bottom: 0, height: 2 },
 }));

@@ -26,6 +26,7 @@ function SectionPills({ onSelectSection }: SectionPillsProps) {
         options={SECTION_OPTIONS}
         value={activeSection}
         onChange={onSelectSection}
+        inset={SPACING.gutter}
       />
     </View>
   );
@@ -45,5 +46,5 @@ export function EditorHeader({ onSave, onSelectSection }: SectionPillsProps & { 
 
 const styles = StyleSheet.create({
   save: { paddingHorizontal: SPACING.small },
-  pills: { paddingHorizontal: SPACING.small, paddingBottom: SPACING.small },
+  pills: { paddingBottom: SPACING.tiny },
 });
