@@ -13,7 +13,7 @@ export async function flushTasks() {
  * On mount and on a tab change, the tab navigator starts a mocked 16 ms animation, whose end starts a 32 ms
  * timer that updates its state. Each is awaited in turn, so the update is inside `act` even if timers run late.
  */
-export async function waitForTabTimers() {
+async function waitForTabTimers() {
   for (const durationMs of [20, 40]) {
     await act(() => new Promise((resolve) => setTimeout(resolve, durationMs)));
   }

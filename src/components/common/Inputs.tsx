@@ -102,7 +102,7 @@ export function NumberInput({ currencySymbol, allowsNegative, onBlur, ...inputPr
   const trailing = allowsNegative && (
     <Touchable label={commonText.toggleSign(label)} onPress={toggleSign} style={styles.signButton}>
       <View style={styles.signKey}>
-        <AppText variant="bodyStrong" color="accentText">
+        <AppText variant="bodyStrong" color="accentText" allowFontScaling={false}>
           ±
         </AppText>
       </View>

@@ -7,11 +7,19 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { BottomBar, Screen, ScrollBody } from '../common/Screen';
 
+/** The banner does not scroll, so it must leave room for the result. */
+const BANNER_MAX_FONT_SCALE = 1.5;
+
 export function DisclaimerLine() {
   return (
     <View style={styles.disclaimer} accessible>
       <Icon name="information-circle-outline" size={16} color="textSecondary" />
-      <AppText variant="caption" color="textSecondary" style={layoutStyles.shrink}>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={BANNER_MAX_FONT_SCALE}
+        style={layoutStyles.shrink}
+      >
         {commonText.disclaimerBanner}
       </AppText>
     </View>
