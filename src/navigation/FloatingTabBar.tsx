@@ -107,7 +107,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
+const useStyles = createThemedStyles(({ colors, scheme, shadows }) => ({
   overlay: { position: 'absolute', left: SPACING.gutter, right: SPACING.gutter, alignItems: 'center' },
   bar: {
     flexDirection: 'row',
@@ -117,7 +117,8 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     paddingHorizontal: 6,
     borderRadius: RADII.listCard,
     borderWidth: 1,
-    borderColor: colors.divider,
+    // A shadow does not separate the bar from dark cards.
+    borderColor: scheme === 'dark' ? colors.border : colors.divider,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },

@@ -120,7 +120,7 @@ function SheetContent({ isOpen, title, onClose, footer, children }: SheetProps) 
         >
           {children}
         </ScrollView>
-        {footer && <View style={styles.content}>{footer}</View>}
+        {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -149,6 +149,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: 8,
     paddingVertical: 6,
   },
+  footer: { paddingTop: SPACING.small },
   scroll: { flexGrow: 0 },
   content: { paddingHorizontal: 20, paddingBottom: SPACING.gutter, gap: SPACING.small },
 }));

@@ -8,8 +8,8 @@ export type Statistic = { label: string; value: string };
 export function StatisticRow({ statistics, isStale }: { statistics: Statistic[]; isStale?: boolean }) {
   return (
     <View style={styles.row}>
-      {statistics.map(({ label, value }) => (
-        <View key={label} accessible>
+      {statistics.map(({ label, value }, index) => (
+        <View key={label} accessible style={index < statistics.length - 1 && styles.spaced}>
           <AppText variant="caption" color="textSecondary">
             {label}
           </AppText>
@@ -23,5 +23,6 @@ export function StatisticRow({ statistics, isStale }: { statistics: Statistic[];
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12, rowGap: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 8 },
+  spaced: { flexGrow: 1 },
 });

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { ToastContext } from '../../hooks/useToast';
 import type { Toast } from '../../stores/toastStore';
 import { createThemedStyles, layoutStyles } from '../../styles/theme';
-import { RADII, SPACING } from '../../styles/tokens';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -37,8 +37,8 @@ export function ToastHost() {
 
   if (!visibleToast) return null;
   return (
-    // At the top, where the keyboard, the tab bar and the disclaimer banner never are.
-    <View style={[styles.overlay, { top: top + SPACING.small }]}>
+    // Under the header's buttons, where the keyboard, the tab bar and the disclaimer banner never are.
+    <View style={[styles.overlay, { top: top + MIN_TOUCH_SIZE + SPACING.small }]}>
       <Animated.View
         key={visibleToast.message}
         entering={FadeInUp.duration(180)}

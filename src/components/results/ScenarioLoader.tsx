@@ -16,7 +16,7 @@ export function ScenarioLoader({ scenarioId, title, children }: ScenarioLoaderPr
   return (
     <Screen>
       <ScreenHeader title={title} />
-      <ScrollBody>
+      <ScrollBody isCentered>
         {hasFailed ? (
           <EmptyState
             icon="alert-outline"

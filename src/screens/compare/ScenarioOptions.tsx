@@ -4,6 +4,7 @@ import { AppText } from '../../components/common/AppText';
 import { OptionRow } from '../../components/common/Choices';
 import { Icon } from '../../components/common/Icon';
 import { FilledInput } from '../../components/common/Inputs';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useScenarios } from '../../hooks/useStores';
 import { compareText } from '../../locales/en/compare';
@@ -26,6 +27,12 @@ export function ScenarioOptions({ selectedId, onSelect }: ScenarioOptionsProps) 
   const searchTerm = query.trim().toLowerCase();
   const matches = summaries.filter(({ name }) => name.toLowerCase().includes(searchTerm));
   const options = matches.slice(0, MAX_OPTION_COUNT);
+  const overflowNote =
+    matches.length > options.length
+      ? text.moreMatches(formatNumber(options.length), formatNumber(matches.length))
+      : undefined;
+  const searchNote = matches.length === 0 ? text.noMatch : overflowNote;
+  useAnnouncement(searchNote);
 
   return (
     <>
@@ -40,11 +47,9 @@ export function ScenarioOptions({ selectedId, onSelect }: ScenarioOptionsProps) 
           returnKeyType="search"
         />
       )}
-      {(matches.length === 0 || matches.length > options.length) && (
-        <AppText variant="label" color="textSecondary" aria-live="polite">
-          {matches.length === 0
-            ? text.noMatch
-            : text.moreMatches(formatNumber(options.length), formatNumber(matches.length))}
+      {searchNote !== undefined && (
+        <AppText variant="label" color="textSecondary">
+          {searchNote}
         </AppText>
       )}
       {options.map(({ id, name, region, updatedAt }) => (

@@ -6,6 +6,7 @@ import { Card } from '../../components/common/Card';
 import { DividedList } from '../../components/common/Rows';
 import { SegmentedControl } from '../../components/common/Selectors';
 import { type TableColumn, TableHeader } from '../../components/common/Table';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { scheduleText as text } from '../../locales/en/schedule';
 import { selectFittingFormat } from '../../reports/fittedAmounts';
 import type { createSchedule, ScheduleColumn, ScheduleRow } from '../../reports/scheduleRows';
@@ -45,6 +46,7 @@ export const ScheduleTable = memo(function ScheduleTable(props: ScheduleTablePro
   const { name, columns } = views.find((view) => view.name === viewName) ?? views[0];
   const yearlyRows = useMemo(() => schedule.createYearlyRows(), [schedule]);
 
+  const isLargeText = useIsLargeText();
   const tableWidth = useCardWidth();
   const isCalendarYear = inputs.startYearMonth.endsWith('-01');
   const periodWidth = PERIOD_WIDTHS[isCalendarYear ? 'calendarYear' : 'splitYear'];
@@ -79,7 +81,7 @@ export const ScheduleTable = memo(function ScheduleTable(props: ScheduleTablePro
       </AppText>
       {range(0, yearlyRows.length, YEARS_PER_BLOCK).map((firstIndex) => (
         <DividedList key={firstIndex}>
-          <TableHeader columns={tableColumns.map(wrapLongTitle)} />
+          {!isLargeText && <TableHeader columns={tableColumns.map(wrapLongTitle)} />}
           {yearlyRows.slice(firstIndex, firstIndex + YEARS_PER_BLOCK).map((row) => (
             <YearRows
               key={row.firstMonth}

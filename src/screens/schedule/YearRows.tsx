@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/common/Icon';
 import { type TableColumn, TableRow } from '../../components/common/Table';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { commonText } from '../../locales/en/common';
 import type { ScheduleRow } from '../../reports/scheduleRows';
 
@@ -26,6 +27,7 @@ function formatYears({ yearMonth }: ScheduleRow): string {
 /** One year, which opens to its months. They are computed only while it is open. */
 export function YearRows({ row, tableColumns, formatFigures, isStale, ...props }: YearRowsProps) {
   const [isOpen, setIsOpen] = useState(false);
+  const isLargeText = useIsLargeText();
 
   function renderRow(periodRow: ScheduleRow, isYear: boolean) {
     const monthName = commonText.monthNames[Number(periodRow.yearMonth.slice(5)) - 1];
@@ -42,6 +44,7 @@ export function YearRows({ row, tableColumns, formatFigures, isStale, ...props }
         isExpanded={isYear ? isOpen : undefined}
         isHighlighted={isYear && isOpen}
         isStale={isStale}
+        isStacked={isLargeText}
         onPress={() => (isYear ? setIsOpen(!isOpen) : props.onSelectMonth(periodRow))}
       />
     );

@@ -69,6 +69,7 @@ export function InflationSetting() {
             isInvalid={form.error !== undefined}
             suffix={text.unit}
             allowsNegative
+            returnKeyType="done"
           />
         </Field>
         {form.suggestion && <SuggestionSource figure={form.suggestion} />}

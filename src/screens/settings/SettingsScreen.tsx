@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { ActivityIndicator } from 'react-native';
 
 import { LargeTitleHeader } from '../../components/common/Header';
 import { ListRow, RowGroup } from '../../components/common/Rows';
 import { Screen, ScrollBody } from '../../components/common/Screen';
+import { Spinner } from '../../components/common/Spinner';
 import { useRestorePurchases } from '../../hooks/useRestorePurchases';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
 import { aboutText } from '../../locales/en/about';
@@ -11,7 +11,6 @@ import { backupText } from '../../locales/en/backup';
 import { commonText } from '../../locales/en/common';
 import { paywallText } from '../../locales/en/paywall';
 import { settingsText } from '../../locales/en/settings';
-import { useTheme } from '../../styles/theme';
 import { AppearanceSetting } from './AppearanceSetting';
 import { CurrencyDisplaySetting } from './CurrencyDisplaySetting';
 import { DeleteAllDataRow } from './DeleteAllDataRow';
@@ -21,7 +20,6 @@ import { RegionSetting } from './RegionSetting';
 
 export function SettingsScreen() {
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const { bottomInset } = useTabBarLayout();
   const { restorePurchases, isRestoring } = useRestorePurchases();
 
@@ -42,11 +40,7 @@ export function SettingsScreen() {
             icon="refresh-outline"
             title={paywallText.restore}
             onPress={restorePurchases}
-            accessory={
-              isRestoring ? (
-                <ActivityIndicator color={colors.accent} aria-label={commonText.loading} />
-              ) : undefined
-            }
+            accessory={isRestoring ? <Spinner label={commonText.loading} /> : undefined}
           />
           <ListRow
             icon="archive-outline"

@@ -2,6 +2,8 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useRunScenario } from '../../../hooks/useRunScenario';
 import { resultsText } from '../../../locales/en/results';
 import { getStrategyName } from '../../../locales/en/strategies';
@@ -27,17 +29,20 @@ type TrialBarProps = { detail: ScenarioDetail; report: RunReport; onReset(): voi
 /** Fixed under the scrolling body, so it marks every figure as a trial and never moves the slider. */
 export function TrialBar({ detail, report, onReset }: TrialBarProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { runScenario, isRunning } = useRunScenario(detail);
   const { investment } = report.inputs;
+  const outcome = describeOutcome(report);
+  useAnnouncement(outcome);
   return (
     <View style={styles.bar}>
       <View style={[layoutStyles.contentColumn, styles.content]}>
-        <View style={styles.message} accessible aria-live="polite">
+        <View style={isLargeText ? styles.fullWidthMessage : layoutStyles.fill} accessible>
           <AppText variant="labelStrong">
             {text.title(report.formatter.formatPercent(investment.expectedReturnPct))}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {describeOutcome(report)}
+            {outcome}
           </AppText>
         </View>
         <View style={layoutStyles.row}>
@@ -58,10 +63,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   bar: { backgroundColor: colors.accentTint },
   content: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.small,
+    justifyContent: 'flex-end',
+    columnGap: SPACING.small,
     paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.small,
   },
-  message: { flex: 1 },
+  fullWidthMessage: { width: '100%' },
 }));

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ActionSheet } from '../../../components/common/ActionSheet';
 import { AppText } from '../../../components/common/AppText';
 import { Button, IconButton } from '../../../components/common/Button';
 import { Sheet } from '../../../components/common/Sheet';
+import { Spinner } from '../../../components/common/Spinner';
 import { useDeferredAction } from '../../../hooks/useDeferredAction';
 import { usePlanAllowances } from '../../../hooks/useStores';
 import { exportText } from '../../../locales/en/export';
 import type { ScenarioDetail } from '../../../scenario/types';
-import { useTheme } from '../../../styles/theme';
 import { MIN_TOUCH_SIZE } from '../../../styles/tokens';
 import { type ExportFormat, useExport } from './useExport';
 
@@ -21,7 +21,6 @@ const FORMATS = [
 
 export function ExportButton({ detail }: { detail: ScenarioDetail }) {
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const { canExport } = usePlanAllowances();
   const { needsRun, exportScenario, isExporting } = useExport(detail);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -43,7 +42,7 @@ export function ExportButton({ detail }: { detail: ScenarioDetail }) {
   return (
     <>
       {isExporting ? (
-        <ActivityIndicator color={colors.accent} aria-label={exportText.preparing} style={styles.indicator} />
+        <Spinner label={exportText.preparing} style={styles.indicator} />
       ) : (
         <IconButton icon="share-outline" label={exportText.button} onPress={() => setIsMenuOpen(true)} />
       )}
