@@ -3,7 +3,7 @@ import type { ScenarioContent } from '../src/scenario/types';
 import { openAppStores, type StoreServices } from '../src/stores/appStores';
 import { createFakeBilling } from './billing.fake';
 
-export type SeedScenario = {
+type SeedScenario = {
   content: ScenarioContent;
   /** Defaults to true. */
   shouldRun?: boolean;

@@ -56,3 +56,8 @@ export async function enterText(label, text) {
 export async function openScenario(name) {
   await pressControl(new RegExp(`^${name.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}, `));
 }
+
+export async function selectTab(name) {
+  await pressControl(name, 'tab');
+  await waitForTabTimers();
+}

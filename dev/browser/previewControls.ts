@@ -10,7 +10,7 @@ export type PreviewOptions = {
 };
 
 /** `window.preview`: switches for the stand-ins, for use in the browser's console and in Chromium flows. */
-export type PreviewControls = {
+type PreviewControls = {
   billing: FakeBilling;
   /** A statement that contains this text fails. */
   failingSql: string | null;

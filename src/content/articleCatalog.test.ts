@@ -1,14 +1,8 @@
+import { formatter } from '../../test/fixtures/formatter';
 import { HELP_TOPICS } from '../config/helpTopics';
-import { createFormatter } from '../utils/formatter';
 import { ARTICLES, findArticleById, getNextArticle } from './articleCatalog';
 import { calculateReadingMinutes } from './readingTime';
 
-const formatter = createFormatter({
-  decimalSeparator: '.',
-  groupingSeparator: ',',
-  currency: 'AUD',
-  currencyDisplay: 'symbol',
-});
 const sections = ARTICLES.flatMap((article) => article.sections);
 
 it.each(HELP_TOPICS)('has exactly one section for help topic %s', (topic) => {

@@ -8,10 +8,10 @@ export {
   MIN_RETURN_PCT,
 } from './breakEven';
 export { isAbortError, type RunOptions } from './chunkedRunner';
-export { DEBT_FIRST_SPLIT_PCT, INVEST_FIRST_SPLIT_PCT, TIE_TOLERANCE } from './comparison';
+export { DEBT_FIRST_SPLIT_PCT, INVEST_FIRST_SPLIT_PCT } from './comparison';
 export { calculateHistoryPath, type HistoryReplayResult, replayHistory } from './historyReplay';
 export { convertToTodaysMoney } from './inflation';
-export { calculateMinimumRepaymentBaseline, type MinimumRepaymentBaseline } from './minimumRepaymentBaseline';
+export { calculateMinimumRepaymentBaseline } from './minimumRepaymentBaseline';
 export { type MonteCarloResult, type MonteCarloStrategy, runMonteCarlo } from './monteCarlo';
 export {
   calculateRepaymentSchedule,
@@ -27,4 +27,4 @@ export {
   createReturnTrial,
 } from './steadyReturn';
 export { getEffectiveTaxRates } from './tax';
-export { calculateTermFromRepayment, MAX_TERM_MONTHS, type TermFromRepayment } from './termFromRepayment';
+export { calculateTermFromRepayment, MAX_TERM_MONTHS } from './termFromRepayment';

@@ -1,7 +1,7 @@
 import { extent, range, ticks } from 'd3-array';
 import { area, line } from 'd3-shape';
 
-export type PlotArea = { left: number; top: number; right: number; bottom: number };
+type PlotArea = { left: number; top: number; right: number; bottom: number };
 
 /** Maps `pointCount` evenly spaced points, with values from `minValue` to `maxValue`, onto `plot`. */
 export type ChartScale = { plot: PlotArea; pointCount: number; minValue: number; maxValue: number };

@@ -1,6 +1,6 @@
+import { formatter } from '../../test/fixtures/formatter';
 import { createContent, familyHome } from '../../test/fixtures/scenarios';
 import { deriveScenarioInputs } from '../scenario/inputs';
-import { createFormatter } from '../utils/formatter';
 import { createMoneyBasis } from './moneyBasis';
 import {
   createPercentileTable,
@@ -9,12 +9,6 @@ import {
   formatShare,
 } from './uncertaintyRows';
 
-const formatter = createFormatter({
-  decimalSeparator: '.',
-  groupingSeparator: ',',
-  currency: 'AUD',
-  currencyDisplay: 'symbol',
-});
 const nominalBasis = createMoneyBasis(deriveScenarioInputs(familyHome), false);
 
 function createRun(resultOverrides, content = familyHome) {

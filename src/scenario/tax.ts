@@ -47,7 +47,7 @@ export function deriveTaxInputs(region: Region, tax: TaxSettings): ScenarioInput
 }
 
 /** The gains mode that a new scenario starts with, given the user's remembered choice of rule. */
-export function getPreferredGainsMode(region: Region, currentLawRegions: Region[]): CapitalGainsMode {
+function getPreferredGainsMode(region: Region, currentLawRegions: Region[]): CapitalGainsMode {
   const { capitalGainsMode, currentLawGainsMode } = REGION_RULES[region];
   return currentLawGainsMode && currentLawRegions.includes(region) ? currentLawGainsMode : capitalGainsMode;
 }

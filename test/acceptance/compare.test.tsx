@@ -1,28 +1,20 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { insertScenarios } from '../../src/database/scenarioRepository';
 import { openDatabase } from '../../src/database/database';
 import { setSwitch } from '../editorActions';
 import { longestScenario } from '../fixtures/exportSources';
 import { carLoan, createContent, familyHome } from '../fixtures/scenarios';
-import { enterText, launchApp, pressControl, renderApp } from '../renderApp';
+import { enterText, launchApp, pressControl, renderApp, selectTab } from '../renderApp';
 import { applySeed, createTestServices, failStatements } from '../testServices';
 
 const ratesRise = createContent({ name: 'If rates rise', loan: { annualRatePct: 8.5 } });
-
-/** The tab navigator updates its state on a timer, 32 ms after a switch. */
-const TAB_SETTLE_DURATION_MS = 60;
-
-async function openTab(name) {
-  await pressControl(name, 'tab');
-  await act(() => new Promise((resolve) => setTimeout(resolve, TAB_SETTLE_DURATION_MS)));
-}
 
 /** Each entry of `scenarios` is a seed entry or plain content. */
 async function openCompareTab(scenarios, seed = {}) {
   const entries = scenarios.map((entry) => (entry.content ? entry : { content: entry }));
   await renderApp({ scenarios: entries, ...seed });
-  await openTab('Compare');
+  await selectTab('Compare');
   if (entries.length > 1) await screen.findByText('Inputs that differ');
 }
 
@@ -149,7 +141,7 @@ describe('a scenario without a current result', () => {
   it('can be retried when it could not be read', async () => {
     const services = await renderApp({ scenarios: [{ content: familyHome }, { content: carLoan }] });
     failStatements(services, 'runResult');
-    await openTab('Compare');
+    await selectTab('Compare');
     await screen.findByText('“Car loan” can’t be opened');
     services.device.onStatement = () => {};
     fireEvent.press(screen.getAllByRole('button', { name: 'Try again' })[0]);
@@ -160,11 +152,11 @@ describe('a scenario without a current result', () => {
 describe('picking scenarios', () => {
   it('replaces a picked scenario that is deleted', async () => {
     await openCompareTab([familyHome, ratesRise, carLoan]);
-    await openTab('Scenarios');
+    await selectTab('Scenarios');
     await pressControl('Options for If rates rise');
     await pressControl('Delete');
     await pressControl('Delete scenario');
-    await openTab('Compare');
+    await selectTab('Compare');
     expect(await screen.findByRole('group', { name: /^Balance.*Car loan, \$32,000/ })).toBeOnTheScreen();
   });
 
@@ -183,7 +175,7 @@ describe('picking scenarios', () => {
     await database.close();
     await launchApp(services);
 
-    await openTab('Compare');
+    await selectTab('Compare');
     await pressControl(/^Second scenario/);
     expect(screen.getByText(/^Showing 25 of 1,000/)).toBeOnTheScreen();
     await enterText('Search by name', ' plan 500');

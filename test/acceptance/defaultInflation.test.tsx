@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { deviceLocale } from '../deviceLocale';
-import { enterText, pressControl, restartApp } from '../renderApp';
-import { openSettings, selectTab } from '../settingsScreen';
+import { enterText, pressControl, restartApp, selectTab } from '../renderApp';
+import { openSettings } from '../settingsScreen';
 
 const FETCH_FAILED = 'Couldn’t fetch, enter manually';
 

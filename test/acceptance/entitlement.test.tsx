@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { createContent, familyHome } from '../fixtures/scenarios';
-import { flushTasks, openScenario, pressControl, renderApp, restartApp } from '../renderApp';
-import { openSettings, selectTab } from '../settingsScreen';
+import { flushTasks, openScenario, pressControl, renderApp, restartApp, selectTab } from '../renderApp';
+import { openSettings } from '../settingsScreen';
 
 const SEVEN_DAYS_MS = 7 * 24 * 60 * 60 * 1000;
 const FREE_BANNER = 'Simulations, every split, exports';

@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { compoundingArticle } from '../../src/content/articles/compounding';
 import { deviceLocale } from '../deviceLocale';
-import { pressControl, renderApp } from '../renderApp';
+import { pressControl, renderApp, selectTab } from '../renderApp';
 
 async function openLearn(settings = {}) {
   const services = await renderApp({ settings });
-  await pressControl('Learn', 'tab');
+  await selectTab('Learn');
   return services;
 }
 

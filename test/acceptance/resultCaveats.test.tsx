@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { carLoan, createContent, familyHome } from '../fixtures/scenarios';
-import { openScenario, pressControl, renderApp } from '../renderApp';
-import { selectTab } from '../settingsScreen';
+import { openScenario, pressControl, renderApp, selectTab } from '../renderApp';
 
 const DISCOUNT_NOTE = /Uses the 50% discount on gains, which ends on 1 July 2027/;
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { carLoan, familyHome } from '../fixtures/scenarios';
-import { pressControl, restartApp } from '../renderApp';
-import { openSettings, selectTab } from '../settingsScreen';
+import { pressControl, restartApp, selectTab } from '../renderApp';
+import { openSettings } from '../settingsScreen';
 import { failStatements } from '../testServices';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));

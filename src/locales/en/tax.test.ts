@@ -1,13 +1,6 @@
+import { formatter } from '../../../test/fixtures/formatter';
 import { createInputs } from '../../../test/fixtures/modelCases';
-import { createFormatter } from '../../utils/formatter';
 import { describeEffectiveTaxRates, describeTaxBand } from './tax';
-
-const formatter = createFormatter({
-  decimalSeparator: '.',
-  groupingSeparator: ',',
-  currency: 'AUD',
-  currencyDisplay: 'symbol',
-});
 
 it.each([
   [{ capitalGainsMode: 'discount50' }, 'Income taxed at 13%, gains at 19.5%'],

@@ -1,14 +1,8 @@
+import { formatter } from '../../../../test/fixtures/formatter';
 import { familyHome } from '../../../../test/fixtures/scenarios';
-import { createFormatter } from '../../../utils/formatter';
 import { createFormValues } from './createFormValues';
 import { createDraft, readDraftValues } from './draft';
 
-const formatter = createFormatter({
-  decimalSeparator: '.',
-  groupingSeparator: ',',
-  currency: 'AUD',
-  currencyDisplay: 'symbol',
-});
 const values = { ...createFormValues(familyHome, formatter), balance: 'half typed' };
 
 it('reads back a serialized draft, invalid text included', () => {

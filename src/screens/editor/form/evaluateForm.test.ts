@@ -1,19 +1,13 @@
+import { formatter } from '../../../../test/fixtures/formatter';
 import {
   createContent,
   familyHome,
   largestScenario,
   smallestScenario,
 } from '../../../../test/fixtures/scenarios';
-import { createFormatter } from '../../../utils/formatter';
 import { createBlankFormValues, createFormValues } from './createFormValues';
 import { evaluateForm } from './evaluateForm';
 
-const formatter = createFormatter({
-  decimalSeparator: '.',
-  groupingSeparator: ',',
-  currency: 'AUD',
-  currencyDisplay: 'symbol',
-});
 const evaluateChanges = (changes) =>
   evaluateForm({ ...createFormValues(familyHome, formatter), ...changes }, '.');
 

@@ -1,13 +1,6 @@
+import { formatter } from '../../../../test/fixtures/formatter';
 import { familyHome } from '../../../../test/fixtures/scenarios';
-import { createFormatter } from '../../../utils/formatter';
 import { readKnownRepayment } from './knownRepayment';
-
-const formatter = createFormatter({
-  decimalSeparator: '.',
-  groupingSeparator: ',',
-  currency: 'AUD',
-  currencyDisplay: 'symbol',
-});
 
 it.each([
   ['', {}],
