@@ -9,11 +9,16 @@ function convertToSqlValue(value: unknown): SqlValue {
   return typeof value === 'boolean' ? Number(value) : JSON.stringify(value);
 }
 
+/** '(?, ?, ?)' for three values. */
+export function formatPlaceholders(values: unknown[]): string {
+  return `(${values.map(() => '?').join(', ')})`;
+}
+
 type Row = Record<string, unknown>;
 
 async function insertBatch(connection: SqlConnection, table: string, batch: Row[]): Promise<void> {
   const columns = Object.keys(batch[0]);
-  const placeholders = `(${columns.map(() => '?').join(', ')})`;
+  const placeholders = formatPlaceholders(columns);
   await connection.runAsync(
     `INSERT INTO ${table} (${columns.join(', ')}) VALUES ${batch.map(() => placeholders).join(', ')}`,
     batch.flatMap((row) => columns.map((column) => convertToSqlValue(row[column]))),

@@ -1,4 +1,3 @@
-import { group } from 'd3-array';
 import { v4 as createUuid } from 'uuid';
 
 import { REGIONS } from '../config/regions';
@@ -6,7 +5,7 @@ import { MODEL_VERSION } from '../engine';
 import { mapInChunks } from '../engine/chunkedRunner';
 import type { Scenario, ScenarioSummary } from '../scenario/types';
 import type { SqlConnection, SqlValue } from '../services/sqlite';
-import { insertRows, parseOrNull } from './rows';
+import { formatPlaceholders, insertRows, parseOrNull } from './rows';
 import { storedSummarySchema } from './storedResultShapes';
 import { storedContentSchema } from './storedShapes';
 
@@ -18,6 +17,8 @@ const SECTION_TABLES = [
   ['taxProfile', 'tax'],
   ['strategyConfig', 'strategies'],
 ] as const;
+
+const LUMP_SUMS_PER_PAGE = 1000;
 
 function createScenarioRow({ id, createdAt, updatedAt, content }: Scenario) {
   const { name, region, currency, startYearMonth, horizonYears, inflationPct } = content;
@@ -101,19 +102,28 @@ function parseScenario(row: JoinedRow, lumpSums: unknown[]): Scenario {
   return { id: row.id, createdAt: row.createdAt, updatedAt: row.updatedAt, content };
 }
 
+/** Reads in pages, because the rows of one query become objects in one turn of the event loop. */
+async function readLumpSums(connection: SqlConnection, scenarioIds: string[]) {
+  const lumpSumsById = new Map(scenarioIds.map((scenarioId): [string, unknown[]] => [scenarioId, []]));
+  for (let offset = 0; ; offset += LUMP_SUMS_PER_PAGE) {
+    const rows = await connection.getAllAsync<{ scenarioId: string }>(
+      `SELECT scenarioId, date, amount, target FROM lumpSum WHERE scenarioId IN ${formatPlaceholders(scenarioIds)}
+       ORDER BY scenarioId, position LIMIT ? OFFSET ?`,
+      [...scenarioIds, LUMP_SUMS_PER_PAGE, offset],
+    );
+    for (const row of rows) lumpSumsById.get(row.scenarioId)?.push(row);
+    if (rows.length < LUMP_SUMS_PER_PAGE) return lumpSumsById;
+  }
+}
+
 /** The readable scenarios among `scenarioIds`, in that order. Missing and unreadable ones are left out. */
 export async function readScenarios(connection: SqlConnection, scenarioIds: string[]): Promise<Scenario[]> {
-  const idList = `(${scenarioIds.map(() => '?').join(', ')})`;
   const joins = SECTION_TABLES.map(([table]) => `JOIN ${table} ON ${table}.scenarioId = scenario.id`);
   const rows = await connection.getAllAsync<JoinedRow>(
-    `SELECT * FROM scenario ${joins.join(' ')} WHERE id IN ${idList}`,
+    `SELECT * FROM scenario ${joins.join(' ')} WHERE id IN ${formatPlaceholders(scenarioIds)}`,
     scenarioIds,
   );
-  const lumpSumRows = await connection.getAllAsync<{ scenarioId: string }>(
-    `SELECT scenarioId, date, amount, target FROM lumpSum WHERE scenarioId IN ${idList} ORDER BY position`,
-    scenarioIds,
-  );
-  const lumpSumsById = group(lumpSumRows, (row) => row.scenarioId);
+  const lumpSumsById = await readLumpSums(connection, scenarioIds);
   rows.sort((first, second) => scenarioIds.indexOf(first.id) - scenarioIds.indexOf(second.id));
   const scenarios = await mapInChunks(rows, (row) =>
     parseOrNull(() => parseScenario(row, lumpSumsById.get(row.id) ?? [])),

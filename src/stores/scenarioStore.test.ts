@@ -32,6 +32,25 @@ describe('saving', () => {
     expect(reopenedDetail).toEqual({ ...getState().details.new, content: fullScenario });
   });
 
+  it('reads the lump sums of several scenarios across pages', async () => {
+    const contents = [1, 2, 3].map((multiplier) =>
+      createContent({
+        lumpSums: Array.from({ length: 600 }, (_, index) => ({
+          date: '2030-01-01',
+          amount: index * multiplier,
+          target: 'debt',
+        })),
+      }),
+    );
+    const { getState } = await openStore({
+      scenarios: contents.map((content) => ({ content, shouldRun: false })),
+    });
+
+    const scenarios = await getState().readStoredScenarios(['seed-0', 'seed-1', 'seed-2']);
+
+    expect(scenarios.map(({ content }) => content)).toEqual(contents);
+  });
+
   it('stores 600 lump sums in order', async () => {
     const lumpSums = Array.from({ length: 600 }, (_, index) => ({
       date: '2030-01-01',
