@@ -3,8 +3,8 @@ import { scenarioContentSchema } from '../scenario/schema';
 import type { Scenario } from '../scenario/types';
 import { BACKUP_FORMAT, BACKUP_VERSION, MAX_BACKUP_SCENARIO_COUNT, MAX_BACKUP_SIZE_BYTES } from './format';
 
-/** The stored rows of one batch are parsed in one turn of the event loop. */
-const READ_BATCH_SIZE = 20;
+/** The rows of one query become objects in one turn of the event loop. */
+const READ_BATCH_SIZE = 100;
 /** Exceeds the size of the text around the scenarios. */
 const ENVELOPE_SIZE_BYTES = 200;
 const LINE_SEPARATOR = ',\n    ';

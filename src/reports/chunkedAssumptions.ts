@@ -4,7 +4,7 @@ import type { ScenarioContent } from '../scenario/types';
 import type { Formatter } from '../utils/formatter';
 import { type AssumptionSection, createAssumptionSections } from './assumptionRows';
 
-/** `createAssumptionSections` in steps. Formatting 600 lump sums takes two frames in Hermes, so it goes first. */
+/** `createAssumptionSections` in steps. Formatting 600 lump sums takes half a frame in Hermes, so it goes first. */
 export function* generateAssumptionSections(
   { content, inputs }: { content: ScenarioContent; inputs: ScenarioInputs },
   formatter: Formatter,
