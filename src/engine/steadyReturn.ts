@@ -2,7 +2,7 @@ import { createBudget } from './budget';
 import { type ChunkedTask, runInChunks, type RunOptions } from './chunkedRunner';
 import { DEBT_FIRST_SPLIT_PCT, INVEST_FIRST_SPLIT_PCT } from './comparison';
 import { createSteadyPath, simulateEndNetWorths } from './portfolio';
-import { simulateProjection } from './projection';
+import { calculatePlanTotals, simulateProjection } from './projection';
 import { createStrategyPlan, createStrategyPlans, type StrategyPlan } from './strategyPlan';
 import type { Projection, ScenarioInputs } from './types';
 
@@ -58,7 +58,11 @@ export function createReturnTrial(
   debtSplitsPct: readonly number[],
 ): (expectedReturnPct: number) => Projection[] {
   const plans = createStrategyPlans(inputs, debtSplitsPct);
-  return (expectedReturnPct) => plans.map((plan) => simulateSteadyProjection(plan, expectedReturnPct));
+  const planTotals = plans.map(calculatePlanTotals);
+  return (expectedReturnPct) =>
+    plans.map((plan, index) =>
+      simulateProjection(plan, createSteadyPath(plan, expectedReturnPct), planTotals[index]),
+    );
 }
 
 /** Returns a function from an expected return to the invest-first minus debt-first net worth at the horizon. */
