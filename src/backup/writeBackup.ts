@@ -8,6 +8,7 @@ const READ_BATCH_SIZE = 100;
 /** Exceeds the size of the text around the scenarios. */
 const ENVELOPE_SIZE_BYTES = 200;
 const LINE_SEPARATOR = ',\n    ';
+const FILE_END = '\n  ]\n}\n';
 const NON_ASCII_PATTERN = /[\u0080-\uFFFF]/g;
 
 type BackupRequest = {
@@ -29,26 +30,27 @@ function estimateSizeBytes(text: string): number {
   return text.length + 2 * (text.match(NON_ASCII_PATTERN)?.length ?? 0);
 }
 
-/** Writes one scenario a line, which keeps the file small and still readable. */
-function formatFile(scenarioLines: string[], exportedAt: Date): string {
+function formatFileStart(exportedAt: Date): string {
   return `{
   "format": "${BACKUP_FORMAT}",
   "version": ${BACKUP_VERSION},
   "exportedAt": "${exportedAt.toISOString()}",
   "scenarios": [
-    ${scenarioLines.join(LINE_SEPARATOR)}
-  ]
-}
-`;
+    `;
 }
 
+/**
+ * Writes one scenario a line, which keeps the file small and still readable. Each line is appended as it is
+ * made, because joining 20 MB of lines at the end would block several frames.
+ */
 function* serializeScenarios(
   scenarios: Scenario[],
   { scenarioIds, exportedAt }: BackupRequest,
 ): ChunkedTask<Backup> {
   const omittedIds = new Set(scenarioIds);
   const fileTexts: string[] = [];
-  let lines: string[] = [];
+  let fileText = '';
+  let lineCount = 0;
   let sizeBytes = ENVELOPE_SIZE_BYTES;
 
   for (const [index, { id, content }] of scenarios.entries()) {
@@ -58,17 +60,19 @@ function* serializeScenarios(
 
     const line = JSON.stringify(validation.data);
     const lineSizeBytes = estimateSizeBytes(line) + LINE_SEPARATOR.length;
-    if (lines.length === MAX_BACKUP_SCENARIO_COUNT || sizeBytes + lineSizeBytes > MAX_BACKUP_SIZE_BYTES) {
-      fileTexts.push(formatFile(lines, exportedAt));
-      lines = [];
+    if (lineCount === MAX_BACKUP_SCENARIO_COUNT || sizeBytes + lineSizeBytes > MAX_BACKUP_SIZE_BYTES) {
+      fileTexts.push(fileText + FILE_END);
+      fileText = '';
+      lineCount = 0;
       sizeBytes = ENVELOPE_SIZE_BYTES;
     }
-    lines.push(line);
+    fileText += (lineCount === 0 ? formatFileStart(exportedAt) : LINE_SEPARATOR) + line;
+    lineCount += 1;
     sizeBytes += lineSizeBytes;
     omittedIds.delete(id);
   }
 
-  if (lines.length > 0) fileTexts.push(formatFile(lines, exportedAt));
+  if (lineCount > 0) fileTexts.push(fileText + FILE_END);
   return { fileTexts, omittedIds: [...omittedIds] };
 }
 
