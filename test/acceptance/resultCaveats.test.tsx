@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { carLoan, createContent, familyHome } from '../fixtures/scenarios';
 import { openScenario, pressControl, renderApp, selectTab } from '../renderApp';
 
-const DISCOUNT_NOTE = /Uses the 50% discount on gains, which ends on 1 July 2027/;
+const DISCOUNT_NOTE = /Uses the gains discount that ends in July 2027/;
 
 async function openResults(content, seed = {}) {
   const services = await renderApp({ scenarios: [{ content }], ...seed });

@@ -173,7 +173,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   segmentIndicator: { top: 0, bottom: 0, borderRadius: RADII.input - 2 },
   pillScroll: { flexGrow: 0 },
   pillContent: { flexGrow: 1, justifyContent: 'center' },
-  pill: { paddingHorizontal: 14, paddingVertical: 8 },
+  pill: { paddingHorizontal: 12, paddingVertical: 8 },
   pillIndicator: { top: 4, bottom: 4, borderRadius: RADII.pill },
   tabList: { borderBottomWidth: 1, borderBottomColor: colors.divider },
   tab: { flex: 1, marginBottom: -1 },

@@ -45,7 +45,6 @@ export const compareText = {
     moneyInTitle: 'The money put in differs',
     moneyIn: (name: string, amount: string, month: string) =>
       `“${name}” puts in ${amount} more by ${month}, as paid.`,
-    bothScenarios: (note: string) => `Each scenario: ${note}`,
     oneScenario: (name: string, note: string) => `“${name}”: ${note}`,
     largerRepayment: 'Its repayment is larger, and is invested once the loan ends.',
     horizons: (month: string) => `They end at different times. ${month} is the last month that both cover.`,

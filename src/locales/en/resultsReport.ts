@@ -55,8 +55,8 @@ export const currentLawLabels: Partial<Record<Region, string>> = {
 
 /** Says which gains rule a figure uses, where the default rule differs from current law. */
 export const defaultGainsRuleNotes: Partial<Record<Region, string>> = {
-  AU: 'Uses the 50% discount on gains, which ends on 1 July 2027.',
-  NZ: 'Taxes gains in full, which New Zealand usually doesn’t.',
+  AU: 'Uses the gains discount that ends in July 2027.',
+  NZ: 'Taxes share gains, which NZ usually doesn’t.',
 };
 
 export const chartText = {

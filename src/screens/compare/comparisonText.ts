@@ -65,7 +65,7 @@ export function listCaveats(comparison: Comparison, isTodaysMoney: boolean): str
   if (isTodaysMoney && !comparison.canUseTodaysMoney) caveats.push(text.noTodaysMoney);
 
   const gainsRules = sides.map(({ run }) => describeDefaultGainsRule(run.content));
-  if (gainsRules[0] && gainsRules[0] === gainsRules[1]) caveats.push(text.bothScenarios(gainsRules[0]));
+  if (gainsRules[0] && gainsRules[0] === gainsRules[1]) caveats.push(gainsRules[0]);
   else
     caveats.push(
       ...gainsRules.flatMap((rule, index) => (rule ? text.oneScenario(sides[index].name, rule) : [])),
