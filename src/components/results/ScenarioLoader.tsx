@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import { useScenarioDetail } from '../../hooks/useScenarioDetail';
 import { commonText } from '../../locales/en/common';
@@ -12,7 +12,9 @@ type ScenarioLoaderProps = { scenarioId: string; title: string; children(detail:
 /** Shows a whole screen for the loading and unreadable states, and `children` once the scenario has loaded. */
 export function ScenarioLoader({ scenarioId, title, children }: ScenarioLoaderProps) {
   const { detail, hasFailed, retryLoad } = useScenarioDetail(scenarioId);
-  if (detail) return children(detail);
+  // Deferred, so that React renders the screen in slices and not in one task.
+  const deferredDetail = useDeferredValue(detail ?? null, null);
+  if (deferredDetail?.id === scenarioId) return children(deferredDetail);
   return (
     <Screen>
       <ScreenHeader title={title} />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/common/EmptyState';
@@ -20,7 +20,8 @@ import { SwipeActions } from './SwipeActions';
 
 export function ScenariosScreen() {
   const navigation = useNavigation();
-  const summaries = useScenarios((state) => state.summaries);
+  // Deferred, so that a save or an import renders the list in slices, after the navigation that follows it.
+  const summaries = useDeferredValue(useScenarios((state) => state.summaries));
   const { maxScenarioCount } = usePlanAllowances();
   const { formatNumber } = useFormatter();
   const { bottomInset } = useTabBarLayout();

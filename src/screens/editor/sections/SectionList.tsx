@@ -1,4 +1,4 @@
-import { type ComponentType, memo } from 'react';
+import { type ComponentType, memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { CardColumn } from '../../../components/common/Screen';
@@ -26,6 +26,9 @@ const SECTIONS: Record<SectionId, ComponentType> = {
 type SectionListProps = { onSectionLayout(id: SectionId, offset: number): void };
 
 export const SectionList = memo(function SectionList({ onSectionLayout }: SectionListProps) {
+  // Deferred, so that React mounts the sections in slices and not in one task.
+  const isReady = useDeferredValue(true, false);
+  if (!isReady) return null;
   return (
     <CardColumn>
       {SECTION_IDS.map((id) => {
