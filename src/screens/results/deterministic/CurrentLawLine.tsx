@@ -2,15 +2,17 @@ import { useMemo } from 'react';
 
 import { AppText } from '../../../components/common/AppText';
 import { Notice } from '../../../components/common/Notice';
+import { createReturnTrial } from '../../../engine';
 import { useRunScenario } from '../../../hooks/useRunScenario';
-import { useSettings } from '../../../hooks/useStores';
+import { usePlanAllowances, useSettings } from '../../../hooks/useStores';
 import { useUpdateSettings } from '../../../hooks/useUpdateSettings';
 import { resultsText } from '../../../locales/en/results';
 import { currentLawLabels } from '../../../locales/en/resultsReport';
 import { getStrategyName } from '../../../locales/en/strategies';
 import { getConvertedHeadline } from '../../../reports/headlineText';
-import { calculateOuterResults } from '../../../scenario/headline';
-import { applyCurrentGainsLaw, deriveTaxInputs, rememberGainsRule } from '../../../scenario/tax';
+import { deriveScenarioInputs } from '../../../scenario/inputs';
+import { listSplits, selectOuterEntries } from '../../../scenario/strategies';
+import { applyCurrentGainsLaw, rememberGainsRule } from '../../../scenario/tax';
 import type { ScenarioContent } from '../../../scenario/types';
 import type { RunProps, RunReport } from '../useRunReport';
 
@@ -29,15 +31,12 @@ function CurrentLawNotice({ detail, report, content }: CurrentLawLineProps & { c
   const { runScenario, isRunning } = useRunScenario(detail);
   const updateSettings = useUpdateSettings();
   const currentLawRegions = useSettings((settings) => settings.currentLawRegions);
-  // `inputs` holds the trial's return while there is one.
-  const currentLawResults = useMemo(
-    () =>
-      calculateOuterResults(
-        { ...inputs, tax: deriveTaxInputs(content.region, content.tax) },
-        results.map((result) => result.debtSplitPct),
-      ),
-    [content, inputs, results],
-  );
+  const { maxHybridCount } = usePlanAllowances();
+  // The cash flows are computed once, so that a step of the return slider only repeats the investments.
+  const projectAtReturn = useMemo(() => {
+    const splitsPct = selectOuterEntries(listSplits(content.strategies, maxHybridCount));
+    return createReturnTrial(deriveScenarioInputs(content), splitsPct);
+  }, [content, maxHybridCount]);
 
   function adoptCurrentLaw() {
     void runScenario(content);
@@ -45,7 +44,7 @@ function CurrentLawNotice({ detail, report, content }: CurrentLawLineProps & { c
   }
 
   const shownHeadline = getConvertedHeadline(results, moneyBasis);
-  const headline = getConvertedHeadline(currentLawResults, moneyBasis);
+  const headline = getConvertedHeadline(projectAtReturn(inputs.investment.expectedReturnPct), moneyBasis);
   const shownHigherSplitPct = shownHeadline.kind === 'difference' ? shownHeadline.higherSplitPct : null;
   const isOrderChanged = headline.kind === 'difference' && headline.higherSplitPct !== shownHigherSplitPct;
   const color = isStale ? 'textSecondary' : 'textPrimary';
