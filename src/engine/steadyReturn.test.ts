@@ -1,3 +1,6 @@
+import fc from 'fast-check';
+
+import { scenarioInputsArbitrary, SEEDED_RUNS } from '../../test/arbitraries';
 import { createInputs, familyHomeInputs } from '../../test/fixtures/modelCases';
 import { calculateProjection, calculateProjectionsInChunks, createReturnTrial, isAbortError } from '.';
 
@@ -24,18 +27,28 @@ describe('calculateProjectionsInChunks', () => {
 });
 
 describe('createReturnTrial', () => {
-  test('equals calculateProjection with the trial return', () => {
-    const trialInputs = createInputs({ investment: { expectedReturnPct: 4.5 } }, familyHomeInputs);
+  const joinSeries = ({ results, getSeries }) =>
+    results.map((totals) => ({ ...totals, series: getSeries(totals.debtSplitPct) }));
 
-    expect(createReturnTrial(familyHomeInputs, DEBT_SPLITS_PCT)(4.5)).toEqual(projectEachSplit(trialInputs));
+  test('equals calculateProjection with the trial return', () => {
+    fc.assert(
+      fc.property(scenarioInputsArbitrary, (inputs) => {
+        const trialInputs = createInputs({ investment: { expectedReturnPct: 4.5 } }, inputs);
+
+        expect(joinSeries(createReturnTrial(inputs, DEBT_SPLITS_PCT)(4.5))).toEqual(
+          projectEachSplit(trialInputs),
+        );
+      }),
+      { ...SEEDED_RUNS, numRuns: 60 },
+    );
   });
 
   test('a later trial leaves an earlier result unchanged', () => {
     const projectAtReturn = createReturnTrial(familyHomeInputs, DEBT_SPLITS_PCT);
-    const earlierProjections = projectAtReturn(familyHomeInputs.investment.expectedReturnPct);
+    const earlierTrial = projectAtReturn(familyHomeInputs.investment.expectedReturnPct);
 
     projectAtReturn(-10);
 
-    expect(earlierProjections).toEqual(projectEachSplit(familyHomeInputs));
+    expect(joinSeries(earlierTrial)).toEqual(projectEachSplit(familyHomeInputs));
   });
 });

@@ -12,8 +12,8 @@ export type AxisTick = { index: number; label: string };
 const TARGET_TICK_COUNT = 4;
 /** Amounts are labelled in whole units, so a flatter axis would repeat a label. */
 const MIN_VALUE_SPAN = 4;
-/** More points than this are closer than two points of screen width, and only cost time. */
-const DEFAULT_MAX_POINT_COUNT = 150;
+/** More points than this are closer than three points of screen width, and only cost time. */
+const DEFAULT_MAX_POINT_COUNT = 100;
 
 /** An axis that covers every series and zero, with round ticks. */
 export function createValueAxis(seriesList: number[][]): ValueAxis {

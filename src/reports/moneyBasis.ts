@@ -8,8 +8,13 @@ export type MoneyBasis = ReturnType<typeof createMoneyBasis>;
 export function createMoneyBasis(inputs: ScenarioInputs, isTodaysMoney: boolean) {
   const horizonMonths = inputs.horizonYears * MONTHS_PER_YEAR;
   const endYearMonth = getYearMonth(inputs.startYearMonth, horizonMonths);
-  const convertBalance = (amount: number, monthIndex: number) =>
-    isTodaysMoney ? convertToTodaysMoney(amount, inputs.inflationPct, monthIndex) : amount;
+  // Cached by month, because a slider step converts thousands of points and a power is slow in Hermes.
+  const factorsByMonth = new Array<number>(horizonMonths + 1);
+  function convertBalance(amount: number, monthIndex: number): number {
+    if (!isTodaysMoney) return amount;
+    factorsByMonth[monthIndex] ??= convertToTodaysMoney(1, inputs.inflationPct, monthIndex);
+    return amount * factorsByMonth[monthIndex];
+  }
 
   return {
     isTodaysMoney,

@@ -23,7 +23,7 @@ export type ResultSeries = {
  */
 export function createResultSeries(
   mode: ChartMode,
-  results: StrategyResult[],
+  results: Pick<StrategyResult, 'debtSplitPct' | 'series'>[],
   moneyBasis: MoneyBasis,
 ): ResultSeries[] {
   const baseline = results[0].series.netWorth;

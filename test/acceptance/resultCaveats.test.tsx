@@ -1,16 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { carLoan, createContent, familyHome } from '../fixtures/scenarios';
-import { openScenario, pressControl, renderApp, selectTab } from '../renderApp';
+import { pressControl, renderApp, selectTab } from '../renderApp';
+import { openResults } from '../resultsScreen';
 
 const DISCOUNT_NOTE = /Uses the gains discount that ends in July 2027/;
-
-async function openResults(content, seed = {}) {
-  const services = await renderApp({ scenarios: [{ content }], ...seed });
-  await openScenario(content.name);
-  await screen.findByText('How to read this');
-  return services;
-}
 
 describe('the default gains rule', () => {
   it.each([

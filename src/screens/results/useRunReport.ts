@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 
-import type { ScenarioInputs } from '../../engine';
+import type { BalanceSeries, ProjectionTotals, ScenarioInputs } from '../../engine';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useMoneyBasis } from '../../hooks/useMoneyBasis';
 import { usePlanAllowances } from '../../hooks/useStores';
 import type { MoneyBasis } from '../../reports/moneyBasis';
 import { isRunStale } from '../../scenario/runs';
 import { selectUnlockedResults } from '../../scenario/strategies';
-import type { DeterministicRun, ScenarioDetail, StrategyResult } from '../../scenario/types';
+import type { DeterministicRun, ScenarioDetail } from '../../scenario/types';
 import type { Formatter } from '../../utils/formatter';
 
 export type RunProps = { detail: ScenarioDetail; run: DeterministicRun };
@@ -16,7 +16,8 @@ export type RunProps = { detail: ScenarioDetail; run: DeterministicRun };
 export type RunReport = {
   inputs: ScenarioInputs;
   /** The unlocked strategies, by descending split. */
-  results: StrategyResult[];
+  results: ProjectionTotals[];
+  getSeries(debtSplitPct: number): BalanceSeries;
   moneyBasis: MoneyBasis;
   formatter: Formatter;
   isStale: boolean;
@@ -31,8 +32,11 @@ export function useRunReport({ detail, run }: RunProps): RunReport {
     () => selectUnlockedResults(run.strategies, run.content.strategies, maxHybridCount),
     [run, maxHybridCount],
   );
-  return useMemo(
-    () => ({ inputs: run.inputs, results, moneyBasis, formatter, isStale }),
-    [run, results, moneyBasis, formatter, isStale],
-  );
+  return useMemo(() => {
+    const seriesBySplit = Object.fromEntries(
+      results.map(({ debtSplitPct, series }) => [debtSplitPct, series]),
+    );
+    const getSeries = (debtSplitPct: number) => seriesBySplit[debtSplitPct];
+    return { inputs: run.inputs, results, getSeries, moneyBasis, formatter, isStale };
+  }, [run, results, moneyBasis, formatter, isStale]);
 }

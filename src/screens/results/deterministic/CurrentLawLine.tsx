@@ -44,7 +44,10 @@ function CurrentLawNotice({ detail, report, content }: CurrentLawLineProps & { c
   }
 
   const shownHeadline = getConvertedHeadline(results, moneyBasis);
-  const headline = getConvertedHeadline(projectAtReturn(inputs.investment.expectedReturnPct), moneyBasis);
+  const headline = getConvertedHeadline(
+    projectAtReturn(inputs.investment.expectedReturnPct).results,
+    moneyBasis,
+  );
   const shownHigherSplitPct = shownHeadline.kind === 'difference' ? shownHeadline.higherSplitPct : null;
   const isOrderChanged = headline.kind === 'difference' && headline.higherSplitPct !== shownHigherSplitPct;
   const color = isStale ? 'textSecondary' : 'textPrimary';

@@ -4,15 +4,15 @@ import { type BarSegment, canLabelEverySegment, StackedBar } from '../../../comp
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { useMeasuredWidth } from '../../../hooks/useMeasuredWidth';
+import type { ProjectionTotals } from '../../../engine';
 import { interestAndGainsText as text } from '../../../locales/en/results';
 import { getStrategyName } from '../../../locales/en/strategies';
 import { describeInterestAndGains, hasInterestOrGains } from '../../../reports/interestAndGainsSentence';
 import { getStrategyKind } from '../../../scenario/strategies';
-import type { StrategyResult } from '../../../scenario/types';
 import { layoutStyles } from '../../../styles/theme';
 import type { RunReport } from '../useRunReport';
 
-function createSegments(result: StrategyResult, { formatter, isStale }: RunReport): BarSegment[] {
+function createSegments(result: ProjectionTotals, { formatter, isStale }: RunReport): BarSegment[] {
   const interest = Math.round(result.totalInterest);
   const gains = Math.round(result.investmentGainsAfterTax);
   const interestSegment = { value: interest, label: formatter.formatCompactMoney(interest) };
@@ -51,7 +51,7 @@ export function InterestAndGainsCard({ report }: { report: RunReport }) {
     ...results.map((result) => result.totalInterest + Math.abs(result.investmentGainsAfterTax)),
   );
 
-  function renderBar(result: StrategyResult) {
+  function renderBar(result: ProjectionTotals) {
     const { debtSplitPct, totalInterest, investmentGainsAfterTax: gains } = result;
     const barProps = { segments: createSegments(result, report), maxTotal: Math.max(1, maxTotal), width };
     const name = getStrategyName(debtSplitPct);

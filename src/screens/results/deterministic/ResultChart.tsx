@@ -42,7 +42,9 @@ export function ResultChart({ report }: { report: RunReport }) {
 
   const isShown = ({ debtSplitPct }: { debtSplitPct: number }) => shownSplitsPct.includes(debtSplitPct);
   // The first result is the baseline of a difference, even when it is a hybrid that is not shown.
-  const neededResults = results.filter((result, index) => index === 0 || isShown(result));
+  const neededResults = results
+    .filter((result, index) => index === 0 || isShown(result))
+    .map(({ debtSplitPct }) => ({ debtSplitPct, series: report.getSeries(debtSplitPct) }));
   const seriesList = createResultSeries(mode, neededResults, moneyBasis).filter(isShown);
   const lastMonth = horizonYears * MONTHS_PER_YEAR;
   const filledSeries = greatest(

@@ -28,7 +28,7 @@ export function useReturnTrial(savedReport: RunReport) {
     return {
       ...savedReport,
       inputs: { ...inputs, investment: { ...inputs.investment, expectedReturnPct: trialReturnPct } },
-      results: projectAtReturn(trialReturnPct),
+      ...projectAtReturn(trialReturnPct),
     };
   }, [projectAtReturn, isTrialRendered, trialReturnPct, savedReport, inputs]);
 
