@@ -27,16 +27,26 @@ export function useEditorScroll(store: EditorStore) {
     );
   }, []);
 
-  const setSectionOffset = useCallback((id: SectionId, offset: number) => {
-    sectionOffsetsRef.current.set(id, offset);
-  }, []);
+  const scrollToSection = useCallback(
+    (id: SectionId) => {
+      isSectionPinnedRef.current = true;
+      store.setState({ activeSection: id });
+      const y = (sectionOffsetsRef.current.get(id) ?? 0) - SPACING.gap;
+      scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
+    },
+    [store, isMotionReduced],
+  );
 
-  function scrollToSection(id: SectionId) {
-    isSectionPinnedRef.current = true;
-    store.setState({ activeSection: id });
-    const y = (sectionOffsetsRef.current.get(id) ?? 0) - SPACING.gap;
-    scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
-  }
+  const setSectionOffset = useCallback(
+    (id: SectionId, offset: number) => {
+      const isFirstLayout = !sectionOffsetsRef.current.has(id);
+      sectionOffsetsRef.current.set(id, offset);
+      // The sections mount after the header, so a section can be chosen before it has an offset.
+      const isChosen = isSectionPinnedRef.current && store.getState().activeSection === id;
+      if (isFirstLayout && isChosen) scrollToSection(id);
+    },
+    [store, scrollToSection],
+  );
 
   function updateActiveSection({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     if (isSectionPinnedRef.current) return;
