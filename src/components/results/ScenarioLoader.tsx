@@ -12,9 +12,10 @@ type ScenarioLoaderProps = { scenarioId: string; title: string; children(detail:
 /** Shows a whole screen for the loading and unreadable states, and `children` once the scenario has loaded. */
 export function ScenarioLoader({ scenarioId, title, children }: ScenarioLoaderProps) {
   const { detail, hasFailed, retryLoad } = useScenarioDetail(scenarioId);
-  // Deferred, so that React renders the screen in slices and not in one task.
-  const deferredDetail = useDeferredValue(detail ?? null, null);
-  if (deferredDetail?.id === scenarioId) return children(deferredDetail);
+  // The first render is deferred, so that React mounts the screen in slices. `detail` itself is never
+  // deferred, because an action that saved or simulated an outdated one would lose the user's last change.
+  const isMountAllowed = useDeferredValue(detail !== undefined, false);
+  if (detail && isMountAllowed) return children(detail);
   return (
     <Screen>
       <ScreenHeader title={title} />
